@@ -1,0 +1,103 @@
+import { getPhraseKey, type Term } from './dishParsing';
+import vocabulary from './matchingVocabulary.json';
+
+type TermPredicate = (term: Term | undefined) => boolean;
+
+function createTermPredicate(phrases: readonly string[]): TermPredicate {
+  const keys = new Set(phrases.map(getPhraseKey));
+  return (term) => term !== undefined && keys.has(term.key);
+}
+
+const isSeparator = createTermPredicate(vocabulary.separators);
+const isClauseSeparator = createTermPredicate(vocabulary.clauseSeparators);
+const isLeadingNegation = createTermPredicate(vocabulary.leadingNegations);
+const isTrailingNegation = createTermPredicate(vocabulary.trailingNegations);
+
+const FOOD_IDS_BY_GROUP = new Map<string, readonly string[]>(
+  vocabulary.negatableGroups.flatMap(({ phrases, foodIds }) =>
+    phrases.map((phrase) => [getPhraseKey(phrase), foodIds] as const),
+  ),
+);
+
+const FOOD_IDS_BY_DIET_LABEL = new Map<string, readonly string[]>(
+  vocabulary.dietLabels.flatMap(({ phrases, groups }) => {
+    const foodIds = groups.flatMap((group) => FOOD_IDS_BY_GROUP.get(getPhraseKey(group)) ?? []);
+    return phrases.map((phrase) => [getPhraseKey(phrase), foodIds] as const);
+  }),
+);
+
+function isGroup(term: Term): boolean {
+  return FOOD_IDS_BY_GROUP.has(term.key);
+}
+
+/** A comma extends a negation to allergens only: "no egg, butter" but not "no sugar, apple". */
+function extendsNegation(term: Term, separator: Term): boolean {
+  if (isGroup(term) || term.food?.allergenLevel === 'high') return true;
+  return term.food !== undefined && separator.key !== ',';
+}
+
+/** Returns the first of `terms`, and each later term that separators join to it as a list item. */
+function readList(
+  terms: readonly Term[],
+  isListItem: (term: Term, separator: Term) => boolean,
+): Term[] {
+  const items = terms.slice(0, 1);
+  let separator: Term | undefined;
+  for (const term of terms.slice(1)) {
+    if (isSeparator(term)) {
+      separator = term;
+    } else if (separator && isListItem(term, separator)) {
+      items.push(term);
+      separator = undefined;
+    } else {
+      break;
+    }
+  }
+  return items;
+}
+
+/**
+ * Returns the terms that a label ending at `endIndex` describes: the rest of its clause
+ * ("vegan mac and cheese"), or the whole name if no noun follows it ("pasta, gluten-free").
+ */
+function getLabelScope(terms: readonly Term[], endIndex: number): readonly Term[] {
+  const followingTerms = terms.slice(endIndex + 1);
+  const [nextTerm] = followingTerms;
+  const precedesNoun =
+    nextTerm !== undefined &&
+    !FOOD_IDS_BY_DIET_LABEL.has(nextTerm.key) &&
+    !isTrailingNegation(followingTerms[1]) &&
+    ![isSeparator, isClauseSeparator, isLeadingNegation].some((isKind) => isKind(nextTerm));
+  const clauseLength = followingTerms.findIndex(isClauseSeparator);
+  const clauseEndIndex = clauseLength === -1 ? terms.length : endIndex + 1 + clauseLength;
+  return terms.slice(precedesNoun ? endIndex + 1 : 0, clauseEndIndex);
+}
+
+function findLabelledTerms(
+  terms: readonly Term[],
+  endIndex: number,
+  foodIds: readonly string[],
+): Term[] {
+  return getLabelScope(terms, endIndex).filter(({ food }) => food && foodIds.includes(food.id));
+}
+
+function getGroupFoodIds(items: readonly Term[]): string[] {
+  return items.flatMap((item) => FOOD_IDS_BY_GROUP.get(item.key) ?? []);
+}
+
+/** Returns the terms that a negation ("no egg", "egg-free") or a diet label ("vegan") excludes. */
+export function findNegatedTerms(terms: readonly Term[]): Term[] {
+  return terms.flatMap((term, index) => {
+    if (isLeadingNegation(term)) {
+      const items = readList(terms.slice(index + 1), extendsNegation);
+      const endIndex = terms.indexOf(items[items.length - 1] ?? term);
+      return [...items, ...findLabelledTerms(terms, endIndex, getGroupFoodIds(items))];
+    }
+    if (isTrailingNegation(term)) {
+      const items = readList(terms.slice(0, index).reverse(), isGroup);
+      return [...items, ...findLabelledTerms(terms, index, getGroupFoodIds(items))];
+    }
+    const dietFoodIds = FOOD_IDS_BY_DIET_LABEL.get(term.key);
+    return dietFoodIds ? findLabelledTerms(terms, index, dietFoodIds) : [];
+  });
+}
