@@ -1,0 +1,1 @@
+"""Development tooling. The `three_spoons` package imports nothing from here."""

@@ -1,0 +1,1 @@
+"""The HTTP layer: routes, validation and errors."""

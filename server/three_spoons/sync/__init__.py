@@ -1,0 +1,1 @@
+"""The sync rules and their SQL, independent of HTTP."""
