@@ -1,4 +1,4 @@
-import { getPhraseKey, type Term } from './dishParsing';
+import { createTermPredicate, getPhraseKey, type Term } from './dishParsing';
 import vocabulary from './matchingVocabulary.json';
 
 /** Describes compounds in which one of `forms` directly follows a base, as in "oat milk". */
@@ -22,20 +22,33 @@ function compileRule(rule: CompoundRule): CompoundRule {
 const BASE_RULES = vocabulary.baseRules.map(compileRule);
 const QUALIFIER_RULES = vocabulary.qualifierRules.map(compileRule);
 
+const isNonBase = createTermPredicate(vocabulary.nonBasePhrases);
+const isStandaloneAlias = createTermPredicate(vocabulary.standaloneAliases);
+const isSeparator = createTermPredicate([...vocabulary.separators, ...vocabulary.clauseSeparators]);
+
+function isWord(term: Term | undefined): boolean {
+  return term !== undefined && !isSeparator(term);
+}
+
 function matchesRule(rule: CompoundRule, base: Term | undefined, form: Term | undefined): boolean {
-  if (!base || !form || !rule.forms.includes(form.key)) return false;
+  if (!base || !form || isNonBase(base) || !rule.forms.includes(form.key)) return false;
   if (base.food && rule.baseCategories?.includes(base.food.category)) return true;
   return rule.bases.some((baseKey) => ` ${form.precedingKey}`.endsWith(` ${baseKey}`));
 }
 
 /**
  * Returns the terms that an adjacent term overrides: a form after a named base ("milk" in
- * "oat milk"), and a qualifier before a form ("duck" in "duck liver").
+ * "oat milk"), a qualifier before a form ("duck" in "duck liver"), and an alias that holds only
+ * on its own ("mash" in "banana mash").
  */
 export function findOverriddenTerms(terms: readonly Term[]): Term[] {
-  return terms.filter(
-    (term, index) =>
-      BASE_RULES.some((rule) => matchesRule(rule, terms[index - 1], term)) ||
-      QUALIFIER_RULES.some((rule) => matchesRule(rule, term, terms[index + 1])),
-  );
+  return terms.filter((term, index) => {
+    const previousTerm = terms[index - 1];
+    const nextTerm = terms[index + 1];
+    return (
+      BASE_RULES.some((rule) => matchesRule(rule, previousTerm, term)) ||
+      QUALIFIER_RULES.some((rule) => matchesRule(rule, term, nextTerm)) ||
+      (isStandaloneAlias(term) && (isWord(previousTerm) || isWord(nextTerm)))
+    );
+  });
 }

@@ -1,13 +1,7 @@
-import { getPhraseKey, type Term } from './dishParsing';
+import { createTermPredicate, getPhraseKey, type Term } from './dishParsing';
 import vocabulary from './matchingVocabulary.json';
 
-type TermPredicate = (term: Term | undefined) => boolean;
-
-function createTermPredicate(phrases: readonly string[]): TermPredicate {
-  const keys = new Set(phrases.map(getPhraseKey));
-  return (term) => term !== undefined && keys.has(term.key);
-}
-
+const isDescriptor = createTermPredicate(vocabulary.descriptors);
 const isSeparator = createTermPredicate(vocabulary.separators);
 const isClauseSeparator = createTermPredicate(vocabulary.clauseSeparators);
 const isLeadingNegation = createTermPredicate(vocabulary.leadingNegations);
@@ -30,23 +24,23 @@ function isGroup(term: Term): boolean {
   return FOOD_IDS_BY_GROUP.has(term.key);
 }
 
-/** A comma extends a negation to allergens only: "no egg, butter" but not "no sugar, apple". */
-function extendsNegation(term: Term, separator: Term): boolean {
+/**
+ * A negation always extends to a listed allergen ("no sauce or cheese"). It extends to another
+ * food only from a food, and not across a comma: "no onion or garlic", but not "no egg, apple".
+ */
+function extendsNegation(term: Term, separator: Term, previousItems: readonly Term[]): boolean {
   if (isGroup(term) || term.food?.allergenLevel === 'high') return true;
-  return term.food !== undefined && separator.key !== ',';
+  return !!term.food && separator.key !== ',' && previousItems.some((item) => item.food);
 }
 
 /** Returns the first of `terms`, and each later term that separators join to it as a list item. */
-function readList(
-  terms: readonly Term[],
-  isListItem: (term: Term, separator: Term) => boolean,
-): Term[] {
+function readList(terms: readonly Term[], isListItem: typeof extendsNegation): Term[] {
   const items = terms.slice(0, 1);
   let separator: Term | undefined;
   for (const term of terms.slice(1)) {
     if (isSeparator(term)) {
       separator = term;
-    } else if (separator && isListItem(term, separator)) {
+    } else if (separator && isListItem(term, separator, items)) {
       items.push(term);
       separator = undefined;
     } else {
@@ -86,7 +80,8 @@ function getGroupFoodIds(items: readonly Term[]): string[] {
 }
 
 /** Returns the terms that a negation ("no egg", "egg-free") or a diet label ("vegan") excludes. */
-export function findNegatedTerms(terms: readonly Term[]): Term[] {
+export function findNegatedTerms(dishTerms: readonly Term[]): Term[] {
+  const terms = dishTerms.filter((term) => !isDescriptor(term));
   return terms.flatMap((term, index) => {
     if (isLeadingNegation(term)) {
       const items = readList(terms.slice(index + 1), extendsNegation);

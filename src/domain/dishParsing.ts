@@ -1,6 +1,6 @@
 import type { Food } from './atlas';
 import vocabulary from './matchingVocabulary.json';
-import { stemToken, tokenizeText } from './tokenization';
+import { isMisspelling, stemToken, tokenizeText } from './tokenization';
 
 /** The longest known phrase at one position of a dish name, or a single unknown word. */
 export interface Term {
@@ -36,6 +36,12 @@ export function getPhraseKey(phrase: string): string {
   return getStems(phrase).join(' ');
 }
 
+/** Returns a predicate that tests whether a term is one of `phrases`. */
+export function createTermPredicate(phrases: readonly string[]): (term?: Term) => boolean {
+  const keys = new Set(phrases.map(getPhraseKey));
+  return (term) => term !== undefined && keys.has(term.key);
+}
+
 function buildPhraseIndex(foods: readonly Food[]): PhraseIndex {
   const phraseIndex = new Map<string, Food | undefined>();
   for (const phrase of NON_FOOD_PHRASES) phraseIndex.set(getPhraseKey(phrase), undefined);
@@ -43,6 +49,15 @@ function buildPhraseIndex(foods: readonly Food[]): PhraseIndex {
     for (const phrase of [food.name, ...food.aliases]) phraseIndex.set(getPhraseKey(phrase), food);
   }
   return phraseIndex;
+}
+
+/** Returns the food for `key`, or for the word that it misspells. Never guesses a high allergen. */
+function findFood(key: string, phraseIndex: PhraseIndex): Food | undefined {
+  if (phraseIndex.has(key)) return phraseIndex.get(key);
+  for (const [knownKey, food] of phraseIndex) {
+    if (food && food.allergenLevel !== 'high' && isMisspelling(key, knownKey)) return food;
+  }
+  return undefined;
 }
 
 /** Splits `dishName` into terms from left to right, taking the longest known phrase each time. */
@@ -58,7 +73,7 @@ export function parseDishName(dishName: string, foods: readonly Food[]): Term[] 
     while (phraseStems.length > 1 && !phraseIndex.has(phraseStems.join(' '))) phraseStems.pop();
     const key = phraseStems.join(' ');
     const precedingKey = stems.slice(0, startIndex).join(' ');
-    terms.push({ key, precedingKey, food: phraseIndex.get(key) });
+    terms.push({ key, precedingKey, food: findFood(key, phraseIndex) });
     startIndex += phraseStems.length;
   }
   return terms;

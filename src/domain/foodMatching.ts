@@ -5,7 +5,7 @@ import { parseDishName } from './dishParsing';
 
 /**
  * Returns the `foods` that `dishName` names, in order of appearance and without duplicates.
- * A false match records a food that was never eaten, so there is no substring or fuzzy matching.
+ * A false match records a food that was never eaten, so ambiguous wording matches less, not more.
  */
 export function matchFoods(dishName: string, foods: readonly Food[]): Food[] {
   const terms = parseDishName(dishName, foods);

@@ -34,7 +34,8 @@ function buildSearchIndex(foods: readonly Food[]): SearchEntry[] {
 }
 
 function matchesWord(word: Word | undefined, queryWord: Word): boolean {
-  return !!word && (word.text.startsWith(queryWord.text) || word.stem === queryWord.stem);
+  if (!word) return false;
+  return word.text.startsWith(queryWord.text) || word.stem === queryWord.stem;
 }
 
 function equalsQuery(phrase: Phrase, query: Phrase): boolean {
