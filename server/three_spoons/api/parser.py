@@ -27,7 +27,9 @@ class RequestParser(FlaskParser):
         return body
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
-        raise RequestError(HTTPStatus.UNPROCESSABLE_ENTITY, dict(_flatten_messages(error.messages)))
+        # webargs nests the messages under one key, their location: "json" or "query".
+        [messages] = error.messages_dict.values()
+        raise RequestError(HTTPStatus.UNPROCESSABLE_ENTITY, dict(_flatten_messages(messages)))
 
 
 def _read_body(request: Request) -> bytes:
