@@ -4,7 +4,14 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import event
 
-from dev.wire_records import create_baby, create_timestamp, create_trial, create_trials, edit_record
+from dev.wire_records import (
+    create_baby,
+    create_settings,
+    create_timestamp,
+    create_trial,
+    create_trials,
+    edit_record,
+)
 
 
 @pytest.fixture
@@ -34,7 +41,7 @@ def test_concurrent_pushes_beside_a_pulling_client_lose_no_record(client, execut
 
 def test_push_that_commits_between_the_queries_of_a_pull_is_not_skipped(client, engine, executor):
     collections = {"babies": [create_baby()], "trials": [create_trial()]}
-    client.push()
+    client.push(settings=create_settings())
 
     def push_after_babies_query(connection, cursor, statement, *args):
         if "ORDER BY babies.stored_at" in statement:

@@ -33,6 +33,8 @@ def read_page(session: Session, install_hash: bytes, since: dt.datetime) -> Page
         if install is None:
             return _build_page([], since)
         check_not_revoked(install)
+        if install.last_stored_at <= since:
+            return _build_page([], since)
         # The extra record shows whether another page follows.
         found = storage.find_stored_after(session, install, since, limits.MAX_PAGE_RECORDS + 1)
     return _build_page(found, since)

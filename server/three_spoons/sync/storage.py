@@ -1,11 +1,12 @@
 """SQL for the record tables. Functions that write take a locked install and update its counts."""
 
 import datetime as dt
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import fields
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Interval, Select, delete, func, insert, literal, select
+from sqlalchemy import Interval, Select, bindparam, delete, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from three_spoons.models import (
@@ -30,7 +31,9 @@ from three_spoons.records import (
 )
 from three_spoons.sync.installs import STORED_AT_STEP, adjust_counts, allocate_stored_at
 
-MODEL_BY_RECORD_CLASS: dict[type[Record], type[RecordRow]] = {
+RecordQuery = Select[*tuple[Any, ...]]
+
+MODEL_BY_RECORD_CLASS: dict[type, type[RecordRow]] = {
     Baby: BabyRow,
     Trial: TrialRow,
     Achievement: AchievementRow,
@@ -44,17 +47,19 @@ def find_by_keys(
 ) -> dict[RecordKey, StoredRecord]:
     """Return the live record or tombstone of each key that has one."""
     candidates: list[StoredRecord] = []
-    for record_class, id_column, ids in (
-        (Baby, BabyRow.id, _get_ids(keys, RecordType.BABY)),
-        (Trial, TrialRow.id, _get_ids(keys, RecordType.TRIAL)),
-        (Achievement, AchievementRow.id, _get_ids(keys, RecordType.ACHIEVEMENT)),
-        (Tombstone, TombstoneRow.id, {key.id for key in keys if key.id}),
+    parameters = {"install_hash": install.install_hash}
+    for record_class, ids in (
+        (Baby, _get_ids(keys, RecordType.BABY)),
+        (Trial, _get_ids(keys, RecordType.TRIAL)),
+        (Achievement, _get_ids(keys, RecordType.ACHIEVEMENT)),
+        (Tombstone, [key.id for key in keys if key.id]),
     ):
         if ids:
-            query = _select_records(install, record_class).where(id_column.in_(ids))
-            candidates += _fetch_records(session, record_class, query)
+            rows = session.execute(_build_ids_query(record_class), {**parameters, "ids": ids})
+            candidates += _convert_rows(record_class, rows)
     if RecordKey(RecordType.SETTINGS) in keys:
-        candidates += _fetch_records(session, Settings, _select_records(install, Settings))
+        rows = session.execute(_build_install_query(Settings), parameters)
+        candidates += _convert_rows(Settings, rows)
     # An id is not a whole key: it also matches the same achievement of another baby.
     return {stored.record.key: stored for stored in candidates if stored.record.key in keys}
 
@@ -64,14 +69,10 @@ def find_stored_after(
 ) -> list[StoredRecord]:
     """Return the first `limit` records of any type after `since`, in `stored_at` order."""
     candidates: list[StoredRecord] = []
-    for record_class, model in MODEL_BY_RECORD_CLASS.items():
-        query = (
-            _select_records(install, record_class)
-            .where(model.stored_at > since)
-            .order_by(model.stored_at)
-            .limit(limit)
-        )
-        candidates += _fetch_records(session, record_class, query)
+    parameters = {"install_hash": install.install_hash, "since": since, "limit": limit}
+    for record_class in MODEL_BY_RECORD_CLASS:
+        rows = session.execute(_build_stored_after_query(record_class), parameters)
+        candidates += _convert_rows(record_class, rows)
     return sorted(candidates, key=lambda stored: stored.stored_at)[:limit]
 
 
@@ -157,21 +158,35 @@ def replace_with_tombstones(
     adjust_counts(install, TombstoneRow, len(timestamps))
 
 
-def _get_ids(keys: Iterable[RecordKey], record_type: RecordType) -> set[str]:
-    return {key.id for key in keys if key.id and key.record_type == record_type}
+def _get_ids(keys: Iterable[RecordKey], record_type: RecordType) -> list[str]:
+    return [key.id for key in keys if key.id and key.record_type == record_type]
 
 
-def _select_records(install: Install, record_class: type[Record]) -> Select[*tuple[Any, ...]]:
-    model = MODEL_BY_RECORD_CLASS[record_class]
-    columns = [getattr(model, field.name) for field in fields(record_class)]
-    return select(model.stored_at, *columns).where(model.install_hash == install.install_hash)
+# The queries are cached, because building one takes longer than PostgreSQL takes to run it.
+@cache
+def _build_install_query(record_class: type) -> RecordQuery:
+    """Select `stored_at` and then the fields of `record_class`, for the bound `install_hash`."""
+    table = MODEL_BY_RECORD_CLASS[record_class].__table__
+    columns = [table.c[field.name] for field in fields(record_class)]
+    return select(table.c.stored_at, *columns).filter_by(install_hash=bindparam("install_hash"))
 
 
-def _fetch_records(
-    session: Session, record_class: type[Record], query: Select[*tuple[Any, ...]]
-) -> list[StoredRecord]:
+@cache
+def _build_ids_query(record_class: type) -> RecordQuery:
+    query = _build_install_query(record_class)
+    return query.where(query.selected_columns.id.in_(bindparam("ids", expanding=True)))
+
+
+@cache
+def _build_stored_after_query(record_class: type) -> RecordQuery:
+    query = _build_install_query(record_class)
+    stored_at = query.selected_columns.stored_at
+    return query.where(stored_at > bindparam("since")).order_by(stored_at).limit(bindparam("limit"))
+
+
+def _convert_rows(record_class: type[Record], rows: Iterable[Sequence[Any]]) -> list[StoredRecord]:
     field_names = [field.name for field in fields(record_class)]
     return [
         StoredRecord(record_class(**dict(zip(field_names, values, strict=True))), stored_at)
-        for stored_at, *values in session.execute(query)
+        for stored_at, *values in rows
     ]
