@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+
+import {
+  externalBabySchema,
+  externalTrialSchema,
+  identifierSchema,
+  timestampSchema,
+  uuidSchema,
+} from '@/domain/externalRecords';
+
+import type { PullResponse, PushResponse } from './syncClient';
+
+// The annotations make the type checker compare these schemas with the generated API types.
+
+export const pushResponseSchema: z.ZodMiniType<PushResponse> = z.object({ receivedCount: z.int() });
+
+export const pullResponseSchema: z.ZodMiniType<PullResponse> = z.object({
+  babies: z.array(externalBabySchema),
+  trials: z.array(externalTrialSchema),
+  achievements: z.array(
+    z.object({
+      id: identifierSchema,
+      babyId: uuidSchema,
+      unlockedAt: timestampSchema,
+      updatedAt: timestampSchema,
+      deleted: z.boolean(),
+    }),
+  ),
+  settings: z.nullable(z.object({ themeId: identifierSchema, updatedAt: timestampSchema })),
+  tombstones: z.array(
+    z.object({
+      recordType: z.enum(['baby', 'trial', 'achievement']),
+      id: identifierSchema,
+      babyId: uuidSchema,
+      updatedAt: timestampSchema,
+    }),
+  ),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+
+export const emptyResponseSchema = z.literal('');
