@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { GUTTER, HEADER_MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/useTheme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconCircle } from './IconCircle';
+import { CheckIcon, CircleAlertIcon } from './icons';
+import { Row } from './Stack';
+
+const BRIEF_DURATION_MS = 3000;
+const EXTENDED_DURATION_MS = 7000;
+
+export interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(options: ToastOptions): void {
+  const visibilityTime =
+    options.isError || options.action ? EXTENDED_DURATION_MS : BRIEF_DURATION_MS;
+  Toast.show({ type: 'themed', props: options, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+export function showErrorToast(message: string): void {
+  showToast({ message, isError: true });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted, where a screen reader could still reach its action.
+  themed: ({ isVisible, props }) => isVisible && <ToastContent {...(props as ToastOptions)} />,
+};
+
+/** Shows toasts above the tab bar or a screen's main button, within reach of the thumb. */
+export function ToastHost(): ReactElement {
+  const bottomOffset = useBottomInset() + SIZE.tabBar + SPACING.sm;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="themed"
+      position="bottom"
+      bottomOffset={bottomOffset}
+      keyboardOffset={SIZE.button + 2 * SPACING.lg}
+    />
+  );
+}
+
+function ToastContent({ message, isError = false, action }: ToastOptions): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.toast}>
+      <IconCircle
+        icon={isError ? CircleAlertIcon : CheckIcon}
+        tone={isError ? 'reaction' : 'primary'}
+        size={32}
+      />
+      <AppText
+        role="alert"
+        variant="secondaryStrong"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, effects }) => ({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: SIZE.button,
+    marginHorizontal: GUTTER,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: effects.floatingShadow,
+  },
+  message: { flex: 1, paddingVertical: SPACING.xs },
+}));

@@ -1,0 +1,60 @@
+import type { CalendarDate } from '@/domain/calendarDate';
+import { MAX_TRIAL_NUMBER } from '@/domain/limits';
+import type { Baby, Trial } from '@/domain/records';
+import { getNextTrialNumber, type EditableTrialFields } from '@/domain/trials';
+import { t } from '@/i18n';
+
+import {
+  DEFAULT_TRIAL_DETAILS,
+  parseTrialDetails,
+  validateTrialDetails,
+  type TrialDetailsValues,
+} from './trialDetailsForm';
+import type { FieldErrors } from './validation';
+
+export interface TrialValues extends TrialDetailsValues {
+  trialNumber: string;
+}
+
+interface TrialContext {
+  baby: Baby;
+  /** The trial being edited, or undefined for a new one. */
+  trial: Trial | undefined;
+  today: CalendarDate;
+}
+
+export function getNewTrialValues(trialCount: number): TrialValues {
+  return { ...DEFAULT_TRIAL_DETAILS, trialNumber: String(getNextTrialNumber(trialCount)) };
+}
+
+export function getTrialValues(trial: Trial): TrialValues {
+  return {
+    trialNumber: String(trial.trialNumber),
+    date: trial.date,
+    amount: trial.amount,
+    preference: trial.preference,
+    possibleReaction: trial.possibleReaction,
+    reactionNotes: trial.reactionNotes ?? '',
+    notes: trial.notes ?? '',
+  };
+}
+
+export function validateTrial(
+  values: TrialValues,
+  { baby, trial, today }: TrialContext,
+): FieldErrors<TrialValues> {
+  const errors = validateTrialDetails(values, [baby], today);
+  const trialNumber = Number(values.trialNumber);
+  const isNumberValid =
+    Number.isInteger(trialNumber) && trialNumber >= 1 && trialNumber <= MAX_TRIAL_NUMBER;
+  return {
+    ...errors,
+    // After travel to the west, a stored date can be later than today.
+    date: values.date === trial?.date ? undefined : errors.date,
+    trialNumber: isNumberValid ? undefined : t('trial.numberInvalid', { max: MAX_TRIAL_NUMBER }),
+  };
+}
+
+export function parseTrial(values: TrialValues, today: CalendarDate): EditableTrialFields {
+  return { ...parseTrialDetails(values, today), trialNumber: Number(values.trialNumber) };
+}

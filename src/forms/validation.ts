@@ -1,0 +1,25 @@
+import type { FieldValues, Resolver, ResolverResult } from 'react-hook-form';
+
+import { countCodePoints, sanitizeText } from '@/domain/text';
+import { t } from '@/i18n';
+
+/** The message for each invalid field. */
+export type FieldErrors<Values> = { [Name in keyof Values]?: string | undefined };
+
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  const isTooLong = countCodePoints(sanitizeText(text)) > maxLength;
+  return isTooLong ? t('forms.textTooLong', { maxLength }) : undefined;
+}
+
+/** Adapts `validateValues` to react-hook-form. */
+export function createResolver<Values extends FieldValues>(
+  validateValues: (values: Values) => FieldErrors<Values>,
+): Resolver<Values> {
+  return (values) => {
+    const errorEntries = Object.entries(validateValues(values))
+      .filter(([, message]) => message !== undefined)
+      .map(([name, message]) => [name, { type: 'validate', message }]);
+    if (errorEntries.length === 0) return { values, errors: {} };
+    return { values: {}, errors: Object.fromEntries(errorEntries) } as ResolverResult<Values>;
+  };
+}

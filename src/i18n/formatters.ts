@@ -1,0 +1,70 @@
+import { format } from 'date-fns/format';
+
+import { getAgeInMonths } from '@/domain/age';
+import type { Food } from '@/domain/atlas';
+import {
+  addCalendarDays,
+  getCalendarDate,
+  parseCalendarDate,
+  type CalendarDate,
+} from '@/domain/calendarDate';
+import type { Timestamp } from '@/domain/timestamp';
+
+import { t } from '.';
+
+const DATE_PATTERNS = {
+  short: { currentYear: 'MMM d', otherYear: 'MMM d, yyyy' },
+  long: { currentYear: 'MMMM d', otherYear: 'MMMM d, yyyy' },
+  weekday: { currentYear: 'EEEE, MMMM d', otherYear: 'MMMM d, yyyy' },
+};
+
+type DateStyle = keyof typeof DATE_PATTERNS;
+
+/** Omits the year if it is the year of `today`. Without `today`, always includes the year. */
+export function formatDate(date: CalendarDate, style: DateStyle, today?: CalendarDate): string {
+  const isCurrentYear = date.slice(0, 4) === today?.slice(0, 4);
+  const { currentYear, otherYear } = DATE_PATTERNS[style];
+  return format(parseCalendarDate(date), isCurrentYear ? currentYear : otherYear);
+}
+
+/** Like `formatDate`, but names today and yesterday. */
+export function formatRelativeDate(
+  date: CalendarDate,
+  style: DateStyle,
+  today: CalendarDate,
+): string {
+  if (date === today) return t('common.today');
+  if (date === addCalendarDays(today, -1)) return t('common.yesterday');
+  return formatDate(date, style, today);
+}
+
+export function formatAge(birthDate: CalendarDate, today: CalendarDate): string {
+  return t('baby.age', { count: getAgeInMonths(birthDate, today) });
+}
+
+/** The food's minimum age, with the serving form that the age refers to. */
+export function formatMinAge(food: Food, style: 'short' | 'long'): string {
+  const age = t(`food.minAge.${style}`, { months: food.minAgeMonths });
+  return food.servingForm ? t(`food.ageWithForm.${food.servingForm}`, { age }) : age;
+}
+
+/** Joins `names` as "A, B and C". Hermes has no `Intl.ListFormat`. */
+export function formatList(names: readonly string[]): string {
+  if (names.length <= 1) return names.join('');
+  return [names.slice(0, -1).join(', '), names.at(-1)].join(t('common.listConjunction'));
+}
+
+/** Joins the details that are present with a middle dot. */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Formats an instant in the device's time zone. Without `today`, gives the full date. */
+export function formatTimestamp(timestamp: Timestamp, today?: CalendarDate): string {
+  const instant = new Date(timestamp);
+  const calendarDate = getCalendarDate(instant);
+  const date = today
+    ? formatRelativeDate(calendarDate, 'short', today)
+    : formatDate(calendarDate, 'long');
+  return t('common.dateAndTime', { date, time: format(instant, 'p') });
+}

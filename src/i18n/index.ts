@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance().use(initReactI18next);
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: { ...en } } },
+  initAsync: false,
+  // React Native renders strings as text, and the report escapes its own values.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components. Components call `useTranslation`. */
+export const t = i18n.t;
