@@ -1,0 +1,67 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AllergenBadge } from '@/components/food/AllergenBadge';
+import { FoodStatusRing } from '@/components/food/FoodStatusRing';
+import { AppText } from '@/components/ui/AppText';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Column, Row } from '@/components/ui/Stack';
+import type { FoodProgress } from '@/domain/foodStatus';
+import { formatMinAge } from '@/i18n/formatters';
+import { SPACING } from '@/theme/tokens';
+
+interface AtlasRowProps {
+  progress: FoodProgress;
+  onPress: (foodId: string) => void;
+}
+
+export const AtlasRow = memo(function AtlasRow({ progress, onPress }: AtlasRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { food, status } = progress;
+  const statusLabel = t(`food.status.${status}`);
+  const trialCountLabel = t('common.trialCount', { count: progress.trialCount });
+  const labelParts = [
+    food.name,
+    statusLabel,
+    trialCountLabel,
+    t(`food.allergenBadge.${food.allergenLevel}`),
+    formatMinAge(food, 'long'),
+  ];
+
+  return (
+    <PressableScale
+      role="button"
+      aria-label={labelParts.join(', ')}
+      onPress={() => onPress(food.id)}
+      style={styles.row}
+    >
+      <FoodStatusRing foodId={food.id} foodStatus={progress} size={54} />
+      <Column fill gap="xs">
+        <Row wrap style={styles.line}>
+          <AppText variant="bodyStrong" style={styles.leadingText}>
+            {food.name}
+          </AppText>
+          <AppText variant="captionStrong" color={status}>
+            {statusLabel}
+          </AppText>
+        </Row>
+        <Row wrap style={styles.line}>
+          <AllergenBadge level={food.allergenLevel} />
+          <AppText variant="caption" color="textSecondary" style={styles.leadingText}>
+            {formatMinAge(food, 'short')}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {trialCountLabel}
+          </AppText>
+        </Row>
+      </Column>
+    </PressableScale>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  line: { columnGap: 6, rowGap: 2 },
+  leadingText: { flexGrow: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { TrashIcon } from '@/components/ui/icons';
+import type { Baby } from '@/domain/records';
+import { getReactionTrials } from '@/domain/trials';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBabyTrials } from '@/store/selectors';
+
+export function DeleteBabyButton({
+  baby,
+  onConfirm,
+}: {
+  baby: Baby;
+  onConfirm: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const trials = useAppSelector((state) => selectBabyTrials(state, baby.id));
+  const hasInstallId = useAppSelector((state) => state.sync.hasInstallId);
+  const message = t('baby.deleteMessage', {
+    trials: t('common.trialCount', { count: trials.length }),
+    reactions: t('common.reactionCount', { count: getReactionTrials(trials).length }),
+  });
+
+  return (
+    <ConfirmButton
+      variant="destructive"
+      icon={TrashIcon}
+      label={t('baby.delete')}
+      confirmation={{
+        title: t('baby.deleteTitle', { name: baby.name }),
+        message: hasInstallId ? `${message} ${t('common.linkedPhonesChange')}` : message,
+        confirmLabel: t('baby.deleteConfirm'),
+      }}
+      onConfirm={onConfirm}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { Meal } from '@/domain/meals';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectRecentMeals } from '@/store/selectors';
+
+import { MealRow } from './MealRow';
+import { MealSheet } from './MealSheet';
+
+export function RecentMeals({ babyId }: { babyId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const meals = useAppSelector((state) => selectRecentMeals(state, babyId));
+  const [openMeal, setOpenMeal] = useState<Meal | null>(null);
+
+  if (meals.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          isCompact
+          illustration="empty-bowl"
+          title={t('home.noMealsTitle')}
+          message={t('home.noMealsMessage')}
+          action={{
+            label: t('home.noMealsAction'),
+            onPress: () => navigation.navigate('QuickAdd'),
+          }}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={t('home.recentMeals')} />
+      <ListCard>
+        {meals.map((meal) => (
+          <MealRow
+            key={meal.key}
+            meal={meal}
+            onOpen={() => setOpenMeal(meal)}
+            onRepeat={() => navigation.navigate('QuickAdd', { repeatedMeal: meal })}
+          />
+        ))}
+      </ListCard>
+      {openMeal && <MealSheet meal={openMeal} onClose={() => setOpenMeal(null)} />}
+    </>
+  );
+}
