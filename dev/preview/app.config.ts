@@ -1,0 +1,13 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../../package.json';
+
+const config: ExpoConfig = {
+  name: 'Three Spoons',
+  slug: 'three-spoons-preview',
+  version,
+  platforms: ['web'],
+  web: { favicon: '../../assets/images/brand/icon.png' },
+};
+
+export default config;
