@@ -4,6 +4,7 @@ import {
   API_PORT,
   API_URL,
   CHROMIUM_PATH,
+  DATABASE_NAME,
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './e2e/support/environment';
@@ -32,7 +33,7 @@ export default defineConfig({
       env: { NO_UPDATE_CHECK: '1' },
     },
     {
-      command: 'poetry -C server run python -m dev.run_server --database-name three_spoons_e2e',
+      command: `poetry -C server run python -m dev.run_server --database-name ${DATABASE_NAME}`,
       url: `${API_URL}/health`,
       env: { PORT: String(API_PORT), RATE_LIMIT: '100000/minute' },
       stderr: 'ignore',

@@ -5,6 +5,8 @@ import { App } from '@/App';
 import { createBrowserServices } from '../browserServices/createBrowserServices';
 import { storeSample } from '../sampleData/storeSample';
 
+import './preview.css';
+
 /**
  * Query parameters: `sample=<name>` replaces the stored data with a sample, and `api=<url>` selects the
  * sync server.

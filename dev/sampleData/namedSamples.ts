@@ -57,8 +57,13 @@ const LONG_MEAL: SampleMeal = {
   notes: 'Ate most of it with her hands, then wore the bowl as a hat for the rest of lunch.',
 };
 
+/** The birth date of the babies in the twins and long-names samples, who are eight months old. */
+export function getSampleBirthDate(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, -255);
+}
+
 export function createTwinsSample(today: CalendarDate): RecordSet {
-  const birthDate = addCalendarDays(today, -255);
+  const birthDate = getSampleBirthDate(today);
   const firstBaby = createSampleBaby('Mia', '🐣', birthDate);
   const secondBaby = createSampleBaby('Leo', '🦊', birthDate);
   return {
@@ -73,7 +78,7 @@ export function createTwinsSample(today: CalendarDate): RecordSet {
 
 /** Five babies, the first with a name of the maximum length. */
 export function createLongNamesSample(today: CalendarDate): RecordSet {
-  const birthDate = addCalendarDays(today, -255);
+  const birthDate = getSampleBirthDate(today);
   const firstBaby = createSampleBaby('Alexandria-Josephine Wolfeschlegelsteins', '🦋', birthDate);
   const otherBabies = ['Leo', '小明', 'Zoë', 'Aarav'].map((name) =>
     createSampleBaby(name, null, birthDate),

@@ -42,47 +42,58 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View style={[styles.bar, { bottom: bottomInset }]}>
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParamList;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'onTabBar';
-          return (
-            <PressableScale
-              key={route.key}
-              role="tab"
-              aria-label={t(`tabs.${name}`)}
-              aria-selected={isSelected}
-              onPress={() => selectTab(route)}
-              style={styles.tab}
-            >
-              <View style={[styles.tabIcon, isSelected && styles.selectedTabIcon]}>
-                <Icon icon={TAB_ICONS[name]} size={22} color={color} />
-              </View>
-              <AppText variant="tab" color={color} allowFontScaling={false}>
-                {t(`tabs.${name}`)}
-              </AppText>
-            </PressableScale>
-          );
-        })}
+    <>
+      <View style={[styles.backdrop, { height: bottomInset + SIZE.tabBar / 2 }]} />
+      <View style={[styles.bar, { bottom: bottomInset }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const name = route.name as keyof TabParamList;
+            const isSelected = index === state.index;
+            const color = isSelected ? 'accent' : 'onTabBar';
+            return (
+              <PressableScale
+                key={route.key}
+                role="tab"
+                aria-label={t(`tabs.${name}`)}
+                aria-selected={isSelected}
+                onPress={() => selectTab(route)}
+                style={styles.tab}
+              >
+                <View style={[styles.tabIcon, isSelected && styles.selectedTabIcon]}>
+                  <Icon icon={TAB_ICONS[name]} size={22} color={color} />
+                </View>
+                <AppText variant="tab" color={color} allowFontScaling={false}>
+                  {t(`tabs.${name}`)}
+                </AppText>
+              </PressableScale>
+            );
+          })}
+        </View>
+        <PressableScale
+          role="button"
+          aria-label={t('tabs.action')}
+          disabled={!hasBaby}
+          onPress={() => navigation.navigate('QuickAdd')}
+          style={[styles.action, !hasBaby && styles.disabledAction]}
+        >
+          <Icon icon={PlusIcon} size={26} color="onAccent" strokeWidth={2.6} />
+        </PressableScale>
       </View>
-      <PressableScale
-        role="button"
-        aria-label={t('tabs.action')}
-        disabled={!hasBaby}
-        onPress={() => navigation.navigate('QuickAdd')}
-        style={[styles.action, !hasBaby && styles.disabledAction]}
-      >
-        <Icon icon={PlusIcon} size={26} color="onAccent" strokeWidth={2.6} />
-      </PressableScale>
-    </View>
+    </>
   );
 }
 
 const ACTION_SIZE = SIZE.tabBar - 2 * SPACING.sm;
 
 const useStyles = createStylesHook(({ colors, effects }) => ({
+  // Hides the content that would otherwise scroll into view again below the bar.
+  backdrop: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.backgroundGradient[1],
+  },
   bar: {
     position: 'absolute',
     right: SPACING.lg,

@@ -16,6 +16,7 @@ export type TabParamList = {
 
 // An editor receives the version of the record that the user opened, not its id. It compares the
 // form with that version to find what the user changed, whatever a pull changes meanwhile.
+// Navigating to an open editor only replaces its params, so each form is keyed by its record.
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   BabyEditor: { baby: Baby } | undefined;

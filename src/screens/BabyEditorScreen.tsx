@@ -6,6 +6,7 @@ import { AvatarPicker } from '@/components/baby/AvatarPicker';
 import { BabyPreview } from '@/components/baby/BabyPreview';
 import { BirthDateField } from '@/components/baby/BirthDateField';
 import { DeleteBabyButton } from '@/components/baby/DeleteBabyButton';
+import { MissingBabyNotice } from '@/components/baby/MissingBabyNotice';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { LabeledField } from '@/components/ui/LabeledField';
@@ -23,10 +24,16 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import type { StackScreenProps } from '@/navigation/routes';
 import { createBaby, deleteBaby, updateBaby } from '@/store/babyThunks';
-import { selectBabies, selectTrialDates } from '@/store/selectors';
+import { selectBabies, selectBaby, selectTrialDates } from '@/store/selectors';
 
 export function BabyEditorScreen({ route }: StackScreenProps<'BabyEditor'>): ReactElement {
   const baby = route.params?.baby;
+  const isDeleted = useAppSelector((state) => baby !== undefined && !selectBaby(state, baby.id));
+  return isDeleted ? <MissingBabyNotice /> : <BabyForm key={baby?.id} baby={baby} />;
+}
+
+/** `baby` is the baby being edited, or undefined for a new one. */
+function BabyForm({ baby }: { baby: Baby | undefined }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useToday();

@@ -33,22 +33,13 @@ export function BackupScreen(): ReactElement {
     <Screen
       header={<StackHeader title={t('backup.title')} />}
       footer={
-        <>
-          <Button
-            variant="secondary"
-            icon={DownloadIcon}
-            label={t('backup.restore')}
-            isBusy={isPicking}
-            onPress={pickBackupFile}
-          />
-          <Button
-            icon={ShareIcon}
-            label={t('backup.export')}
-            isDisabled={counts.babyCount === 0}
-            isBusy={isExporting}
-            onPress={startExport}
-          />
-        </>
+        <Button
+          icon={ShareIcon}
+          label={t('backup.export')}
+          isDisabled={counts.babyCount === 0}
+          isBusy={isExporting}
+          onPress={startExport}
+        />
       }
     >
       {importUndo && <UndoImportCard previousRecords={importUndo} />}
@@ -58,6 +49,13 @@ export function BackupScreen(): ReactElement {
         subtitle={t('backup.heroMessage')}
       />
       <RecordCountTiles title={t('common.onThisPhone')} counts={counts} />
+      <Button
+        variant="secondary"
+        icon={DownloadIcon}
+        label={t('backup.restore')}
+        isBusy={isPicking}
+        onPress={pickBackupFile}
+      />
       <SectionHeader title={t('backup.howItWorks')} />
       <ListCard>
         <ListRow

@@ -9,10 +9,11 @@ import { FoodDetailHeader } from '@/components/foodDetail/FoodDetailHeader';
 import { FoodHero } from '@/components/foodDetail/FoodHero';
 import { StatusBanner } from '@/components/foodDetail/StatusBanner';
 import { TrialRow } from '@/components/foodDetail/TrialRow';
+import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
-import { Card, ListCardSegment } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCardSegment } from '@/components/ui/Card';
 import { PlusIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -24,6 +25,7 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { selectActiveBaby, selectFoodStatus, selectTrialHistory } from '@/store/selectors';
 import { SPACING } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { ILLUSTRATION_IMAGES } from '@assets/images';
 
 export function FoodDetailScreen({ route }: StackScreenProps<'FoodDetail'>): ReactElement {
   const baby = useAppSelector(selectActiveBaby);
@@ -67,14 +69,11 @@ function FoodDetail({ baby, foodId }: { baby: Baby; foodId: string }): ReactElem
           </Column>
         }
         ListEmptyComponent={
-          <Card>
-            <EmptyState
-              isCompact
-              illustration="empty-bowl"
-              title={t('foodDetail.emptyTitle')}
-              message={t('foodDetail.emptyMessage')}
-            />
-          </Card>
+          <Notice
+            leading={<Artwork source={ILLUSTRATION_IMAGES['empty-bowl']} size={56} />}
+            title={t('foodDetail.emptyTitle')}
+            message={t('foodDetail.emptyMessage')}
+          />
         }
       />
     </Screen>

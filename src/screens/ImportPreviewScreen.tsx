@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,11 +12,13 @@ import { TriangleAlertIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
+import { Row } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
 import type { BackupFile } from '@/domain/backup';
 import { countRecords } from '@/domain/recordSet';
 import { countMissingReactions } from '@/domain/replacement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useLinkedPhonesWarning } from '@/hooks/useLinkedPhonesWarning';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatTimestamp } from '@/i18n/formatters';
@@ -37,7 +38,7 @@ export function ImportPreviewScreen({ route }: StackScreenProps<'ImportPreview'>
 function BackupPreview({ backup }: { backup: BackupFile }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const currentRecords = useAppSelector(selectVisibleRecords);
   const missingReactionCount = countMissingReactions(currentRecords, backup);
   const confirmationMessage = useLinkedPhonesWarning(t('importPreview.replaceMessage'));
@@ -45,14 +46,20 @@ function BackupPreview({ backup }: { backup: BackupFile }): ReactElement {
   const [replaceData, isReplacing] = useAsyncAction(async () => {
     await dispatch(importBackup(backup, currentRecords));
     showToast({ message: t('importPreview.replaced') });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }, t('backup.replaceFailed'));
 
   return (
     <Screen
       header={<StackHeader title={t('importPreview.title')} />}
       footer={
-        <>
+        <Row>
+          <Button
+            variant="text"
+            label={t('common.cancel')}
+            isDisabled={isReplacing}
+            onPress={closeScreen}
+          />
           <ConfirmButton
             label={t('importPreview.replace')}
             isBusy={isReplacing}
@@ -62,14 +69,9 @@ function BackupPreview({ backup }: { backup: BackupFile }): ReactElement {
               confirmLabel: t('importPreview.replaceConfirm'),
             }}
             onConfirm={replaceData}
+            style={{ flex: 1 }}
           />
-          <Button
-            variant="text"
-            label={t('common.cancel')}
-            isDisabled={isReplacing}
-            onPress={navigation.goBack}
-          />
-        </>
+        </Row>
       }
     >
       <IllustratedHeroCard

@@ -22,26 +22,19 @@ export function LoadFailureScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <>
-          <Button
-            icon={RefreshCwIcon}
-            label={t('common.retry')}
-            isBusy={isRetrying}
-            onPress={retryLoad}
-          />
-          <Button
-            variant="text"
-            label={t('backup.restore')}
-            isBusy={isPicking}
-            onPress={pickBackupFile}
-          />
-        </>
+        <Button
+          icon={RefreshCwIcon}
+          label={t('common.retry')}
+          isBusy={isRetrying}
+          onPress={retryLoad}
+        />
       }
     >
       <EmptyState
         illustration="error"
         title={t('storage.loadFailedTitle')}
         message={t('storage.loadFailedMessage')}
+        action={{ label: t('backup.restore'), isBusy: isPicking, onPress: pickBackupFile }}
       />
     </Screen>
   );

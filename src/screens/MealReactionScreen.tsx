@@ -32,7 +32,7 @@ import { addReaction } from '@/store/trialThunks';
 export function MealReactionScreen({ route }: StackScreenProps<'MealReaction'>): ReactElement {
   const { meal } = route.params;
   const baby = useAppSelector((state) => selectBaby(state, meal.trials[0].babyId));
-  return baby ? <MealReactionForm baby={baby} meal={meal} /> : <MissingBabyNotice />;
+  return baby ? <MealReactionForm key={meal.key} baby={baby} meal={meal} /> : <MissingBabyNotice />;
 }
 
 function MealReactionForm({ baby, meal }: { baby: Baby; meal: Meal }): ReactElement {

@@ -30,9 +30,16 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { selectActiveBaby, selectBabies } from '@/store/selectors';
 
 export function QuickAddScreen({ route }: StackScreenProps<'QuickAdd'>): ReactElement {
+  const repeatedMeal = route.params?.repeatedMeal;
   const activeBaby = useAppSelector(selectActiveBaby);
   if (!activeBaby) return <MissingBabyNotice />;
-  return <QuickAddForm activeBabyId={activeBaby.id} repeatedMeal={route.params?.repeatedMeal} />;
+  return (
+    <QuickAddForm
+      key={repeatedMeal?.key}
+      activeBabyId={activeBaby.id}
+      repeatedMeal={repeatedMeal}
+    />
+  );
 }
 
 interface QuickAddFormProps {

@@ -38,7 +38,7 @@ export function TrialEditorScreen({ route }: StackScreenProps<'TrialEditor'>): R
   const { babyId, foodId, trial } = route.params;
   const baby = useAppSelector((state) => selectBaby(state, babyId));
   if (!baby) return <MissingBabyNotice />;
-  return <TrialForm baby={baby} foodId={foodId} trial={trial} />;
+  return <TrialForm key={trial?.id ?? foodId} baby={baby} foodId={foodId} trial={trial} />;
 }
 
 interface TrialFormProps {

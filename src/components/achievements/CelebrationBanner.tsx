@@ -66,10 +66,10 @@ function AnimatedBanner({ achievementId, title, subtitle }: AnimatedBannerProps)
   useAnnouncement(`${title} ${subtitle}`);
 
   return (
-    <View style={[styles.overlay, { top: top + SPACING.xs }]}>
+    <View style={[styles.overlay, { top: Math.max(top - SPACING.xs, SPACING.xs) }]}>
       <Animated.View style={[styles.banner, scaleStyle]}>
         <ListRow
-          leading={<Artwork source={BADGE_IMAGES[achievementId]} size={52} />}
+          leading={<Artwork source={BADGE_IMAGES[achievementId]} size={36} />}
           title={title}
           titleColor="accent"
           subtitle={subtitle}

@@ -70,7 +70,7 @@ export function ActionTiles({ isDisabled = false }: { isDisabled?: boolean }): R
         <PressableScale
           key={label}
           role="button"
-          aria-label={label}
+          aria-label={label.replace('\n', ' ')}
           disabled={isDisabled}
           onPress={onPress}
           style={[styles.tile, isDisabled && styles.disabled]}

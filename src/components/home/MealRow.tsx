@@ -20,7 +20,7 @@ import { CHIP_HIT_SLOP, FIXED_SHAPE_MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from
 import { createStylesHook } from '@/theme/useTheme';
 
 const IMAGE_SIZE = 40;
-const IMAGE_OFFSET = 28;
+const IMAGE_OFFSET = 35;
 
 interface MealRowProps {
   meal: Meal;

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { Meal } from '@/domain/meals';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRecentMeals } from '@/store/selectors';
 
@@ -16,7 +15,8 @@ export function RecentMeals({ babyId }: { babyId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meals = useAppSelector((state) => selectRecentMeals(state, babyId));
-  const [openMeal, setOpenMeal] = useState<Meal | null>(null);
+  const [openMealKey, setOpenMealKey] = useState<string | null>(null);
+  const openMeal = meals.find((meal) => meal.key === openMealKey);
 
   if (meals.length === 0) {
     return (
@@ -42,12 +42,12 @@ export function RecentMeals({ babyId }: { babyId: string }): ReactElement {
           <MealRow
             key={meal.key}
             meal={meal}
-            onOpen={() => setOpenMeal(meal)}
+            onOpen={() => setOpenMealKey(meal.key)}
             onRepeat={() => navigation.navigate('QuickAdd', { repeatedMeal: meal })}
           />
         ))}
       </ListCard>
-      {openMeal && <MealSheet meal={openMeal} onClose={() => setOpenMeal(null)} />}
+      {openMeal && <MealSheet meal={openMeal} onClose={() => setOpenMealKey(null)} />}
     </>
   );
 }

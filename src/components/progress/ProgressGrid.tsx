@@ -6,7 +6,7 @@ import { FoodCell, MIN_FOOD_CELL_WIDTH } from '@/components/food/FoodCell';
 import { CardSegment } from '@/components/ui/Card';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { FoodCategory } from '@/domain/atlas';
+import { FOODS, type FoodCategory } from '@/domain/atlas';
 import { chunkItems, groupBy } from '@/domain/collections';
 import { isTried, type FoodProgress } from '@/domain/foodStatus';
 import { useColumnCount } from '@/hooks/useColumnCount';
@@ -54,6 +54,7 @@ export function ProgressGrid({
   const { t } = useTranslation();
   const openFood = useOpenFood();
   const columnCount = useColumnCount(MIN_FOOD_CELL_WIDTH);
+  const isFiltered = foods.length < FOODS.length;
   const items = useMemo(() => buildGridItems(foods, columnCount), [foods, columnCount]);
 
   function renderItem({ item }: { item: GridItem }): ReactElement {
@@ -63,7 +64,11 @@ export function ProgressGrid({
         <View style={styles.header}>
           <SectionHeader
             title={t(`food.category.${category}`)}
-            detail={t('progress.triedCount', { triedCount, foodCount })}
+            detail={
+              isFiltered
+                ? t('common.foodCount', { count: foodCount })
+                : t('progress.triedCount', { triedCount, foodCount })
+            }
           />
         </View>
       );

@@ -44,7 +44,7 @@ export function BabyCheckboxes(): ReactElement | null {
             onPress={() => field.onChange(toggleItem(field.value, baby.id))}
             style={styles.checkbox}
           >
-            <CheckMark isChecked={isChecked} size={22} />
+            <CheckMark isChecked={isChecked} shape="square" />
             <AppText variant="secondaryStrong">{baby.name}</AppText>
           </PressableScale>
         );

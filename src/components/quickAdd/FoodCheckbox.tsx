@@ -92,8 +92,10 @@ export function FoodCheckbox({
           <AppText variant="bodyStrong" color={isChecked ? 'text' : 'textSecondary'}>
             {food.name}
           </AppText>
-          {isHighAllergen && <AllergenBadge level="high" />}
-          {servingForm && <Tag label={servingForm} />}
+          <Row wrap gap="xs" style={styles.tags}>
+            {isHighAllergen && <AllergenBadge level="high" />}
+            {servingForm && <Tag label={servingForm} />}
+          </Row>
         </Row>
         {detailLines.map(({ text, color }, index) => (
           <AppText
@@ -112,5 +114,6 @@ export function FoodCheckbox({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  tags: { maxWidth: '100%' },
   titleRow: { columnGap: 6, rowGap: 2 },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import { StackHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { assignCloudBaby, findDuplicateCandidates, type BabyMapping } from '@/domain/linking';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSaveNotice } from '@/hooks/useSaveNotice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatDate } from '@/i18n/formatters';
@@ -28,7 +28,7 @@ interface LinkConfirmationProps {
 export function LinkConfirmation({ preview, onChangeCode }: LinkConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const notifySaved = useSaveNotice();
   const localBabies = useAppSelector(selectBabies);
   const [candidates] = useState(() =>
@@ -40,23 +40,20 @@ export function LinkConfirmation({ preview, onChangeCode }: LinkConfirmationProp
   const [confirmLink, isLinking] = useAsyncAction(async () => {
     await dispatch(linkPhone(preview, babyMapping));
     notifySaved({ message: t('link.linked') });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }, t('sync.failure.secureStorageError'));
 
   return (
     <Screen
       header={<StackHeader title={t('link.title')} />}
       footer={
-        <>
-          <Button
-            icon={isAnswered ? LinkIcon : undefined}
-            label={t(isAnswered ? 'link.confirm' : 'link.answerRequired')}
-            isDisabled={!isAnswered}
-            isBusy={isLinking}
-            onPress={confirmLink}
-          />
-          <Button variant="text" label={t('link.changeCode')} onPress={onChangeCode} />
-        </>
+        <Button
+          icon={isAnswered ? LinkIcon : undefined}
+          label={t(isAnswered ? 'link.confirm' : 'link.answerRequired')}
+          isDisabled={!isAnswered}
+          isBusy={isLinking}
+          onPress={confirmLink}
+        />
       }
     >
       <SectionHeader title={t('link.cloudBabies')} />
@@ -87,6 +84,7 @@ export function LinkConfirmation({ preview, onChangeCode }: LinkConfirmationProp
         );
       })}
       <Notice icon={CloudIcon} title={t('link.mergeTitle')} message={t('sync.storedData')} />
+      <Button variant="text" label={t('link.changeCode')} onPress={onChangeCode} />
     </Screen>
   );
 }

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md },

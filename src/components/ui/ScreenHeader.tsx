@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { HEADER_MAX_FONT_SCALE, SIZE, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -13,12 +13,12 @@ import { Column, Row } from './Stack';
 /** Leaves the screen. An editor, which slides up, has a cross in place of the chevron. */
 export function BackButton({ isEditor = false }: { isEditor?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <IconButton
       icon={isEditor ? XIcon : ChevronLeftIcon}
       label={t(isEditor ? 'common.close' : 'common.back')}
-      onPress={navigation.goBack}
+      onPress={closeScreen}
     />
   );
 }

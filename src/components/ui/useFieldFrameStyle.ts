@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
 
-const BORDER_WIDTH = 1.5;
+const BORDER_WIDTH = 1;
 
 interface FieldState {
   isFocused: boolean;
@@ -27,6 +27,6 @@ const useStyles = createStylesHook(({ colors, status }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: status.reaction.fill },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: status.reaction.fill, boxShadow: `0 0 0 1px ${status.reaction.fill}` },
 }));

@@ -1,0 +1,2 @@
+/** Called once the page shows the screen or state named `screenName`. */
+export type ScreenVisitor = (screenName: string) => Promise<void>;
