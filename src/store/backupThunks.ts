@@ -51,19 +51,21 @@ export function pickBackup(): AppThunk<Promise<BackupParseResult | null>> {
 function replaceContent(
   replacement: BackupContent,
   replacedRecords: RecordSet,
-  undoContent: BackupContent | null,
+  operation: 'import' | 'undo',
 ): AppThunk<Promise<void>> {
   return (dispatch, getState, { persistence }) => {
     const isSyncEnabled = getState().sync.isEnabled;
     const updatedAt = dispatch(createEditTimestamp());
-    const content = isSyncEnabled ? stampContent(replacement, updatedAt) : replacement;
+    const baseTrials = operation === 'undo' ? replacedRecords.trials : [];
+    const content = isSyncEnabled ? stampContent(replacement, updatedAt, baseTrials) : replacement;
     const deletions = markDeleted(getRemovedRecords(replacedRecords, content), updatedAt);
-    return persistence.dispatchAfterWrite(
+    const isUndoable = operation === 'import' && getState().session.loadStatus === 'loaded';
+    return persistence.dispatchAfterWrite(() =>
       recordsReplaced({
         records: [...deletions, ...listRecords(content)],
         shouldQueueDeletions: isSyncEnabled,
         settings: content.settings,
-        undoContent,
+        undoContent: isUndoable ? selectBackupContent(getState()) : null,
       }),
     );
   };
@@ -77,18 +79,13 @@ export function importBackup(
   backup: BackupContent,
   previewedRecords: RecordSet,
 ): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const isLoaded = getState().session.loadStatus === 'loaded';
-    return dispatch(
-      replaceContent(backup, previewedRecords, isLoaded ? selectBackupContent(getState()) : null),
-    );
-  };
+  return replaceContent(backup, previewedRecords, 'import');
 }
 
 export function undoImport(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { importUndo } = getState();
     if (importUndo)
-      await dispatch(replaceContent(importUndo, selectVisibleRecords(getState()), null));
+      await dispatch(replaceContent(importUndo, selectVisibleRecords(getState()), 'undo'));
   };
 }

@@ -1,11 +1,12 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { BackupContent } from '@/domain/records';
+import { isAchievement } from '@/domain/recordSet';
 
 import { isRecordAction, recordsReplaced } from './recordActions';
 
 /**
- * Holds the data that the last import replaced, until the next change to any record. A plain
+ * Holds the data that the last import replaced, until a baby or a trial next changes. A plain
  * reducer, because `createSlice` would freeze each of up to 50,000 trials.
  */
 export function importUndoReducer(
@@ -13,5 +14,6 @@ export function importUndoReducer(
   action: UnknownAction,
 ): BackupContent | null {
   if (recordsReplaced.match(action)) return action.payload.undoContent;
-  return isRecordAction(action) && action.payload.records.length > 0 ? null : content;
+  // A linked phone can unlock an achievement in response to the import itself.
+  return isRecordAction(action) && !action.payload.records.every(isAchievement) ? null : content;
 }

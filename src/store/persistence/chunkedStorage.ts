@@ -37,12 +37,16 @@ function splitText(text: string): string[] {
   return chunks;
 }
 
+async function readManifest(storage: KeyValueStorage): Promise<Manifest | null> {
+  const manifestJson = await storage.getItem(MANIFEST_KEY);
+  return manifestJson === null ? null : manifestSchema.parse(JSON.parse(manifestJson));
+}
+
 /** Resolves to null if no text was ever written. Rejects if the stored text is incomplete. */
 export async function readChunkedText(storage: KeyValueStorage): Promise<string | null> {
-  const manifestJson = await storage.getItem(MANIFEST_KEY);
-  if (manifestJson === null) return null;
+  const manifest = await readManifest(storage);
+  if (manifest === null) return null;
 
-  const manifest = manifestSchema.parse(JSON.parse(manifestJson));
   const chunks = await Promise.all(getChunkKeys(manifest).map((key) => storage.getItem(key)));
   const text = chunks.join('');
   if (text.length !== manifest.textLength) {
@@ -66,23 +70,22 @@ export async function writeChunkedText(
     for (const [index, chunk] of chunks.entries()) {
       await storage.setItem(getChunkKey(generation, index), chunk);
     }
-  } catch (error) {
-    // Without this, each retry on a full disk would leave another partial generation.
-    await storage.multiRemove(getChunkKeys(manifest));
-    throw error;
+    await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+  } finally {
+    // Also after a failure, or each retry on a full disk would leave another generation.
+    await removeUnreferencedChunks(storage);
   }
-  await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
-  await removeOtherGenerations(storage, manifest);
 }
 
-async function removeOtherGenerations(storage: KeyValueStorage, manifest: Manifest): Promise<void> {
-  const currentKeys = getChunkKeys(manifest);
+async function removeUnreferencedChunks(storage: KeyValueStorage): Promise<void> {
   try {
+    const manifest = await readManifest(storage);
+    const referencedKeys = manifest ? getChunkKeys(manifest) : [];
     const staleKeys = (await storage.getAllKeys()).filter(
-      (key) => key.startsWith(CHUNK_KEY_PREFIX) && !currentKeys.includes(key),
+      (key) => key.startsWith(CHUNK_KEY_PREFIX) && !referencedKeys.includes(key),
     );
     if (staleKeys.length > 0) await storage.multiRemove(staleKeys);
   } catch {
-    // The write is already committed, and the next write removes the stale chunks.
+    // Stale chunks do not affect the stored text, and the next write removes them.
   }
 }

@@ -25,10 +25,11 @@ export interface Persistence {
   /** Writes any unstored change now, and resolves to whether the current state is stored. */
   flushState(): Promise<boolean>;
   /**
-   * Stores the state that `action` produces, and only then dispatches `action`. If the write fails,
-   * it rejects and changes nothing. After a failed load, it replaces the unreadable state.
+   * Stores the state that an action produces, and only then dispatches it. If the write fails, it
+   * rejects and changes nothing. After a failed load, it replaces the unreadable state.
+   * `createAction` runs before the write and again after it, since the state can change meanwhile.
    */
-  dispatchAfterWrite(action: UnknownAction): Promise<void>;
+  dispatchAfterWrite(createAction: () => UnknownAction): Promise<void>;
 }
 
 export function createPersistence(
@@ -94,7 +95,7 @@ export function createPersistence(
         if (persistor) return;
         try {
           const json = await readChunkedText(keyValueStorage);
-          storedState = json === null ? undefined : deserializeState(json);
+          storedState = json === null ? getStore().getState() : deserializeState(json);
         } catch {
           getStore().dispatch(loadFailed());
           return;
@@ -108,15 +109,15 @@ export function createPersistence(
       return writeLatestState();
     },
 
-    dispatchAfterWrite: (action) =>
+    dispatchAfterWrite: (createAction) =>
       enqueueTask(async () => {
         const state = getStore().getState();
         await writeState(
-          rootReducer({ ...pickPersistedSlices(state), session: state.session }, action),
+          rootReducer({ ...pickPersistedSlices(state), session: state.session }, createAction()),
         );
         // Rehydration applies the state that was just written.
         if (!persistor) return startPersistor();
-        getStore().dispatch(action);
+        getStore().dispatch(createAction());
         // Updates `latestState` before a queued write can store the previous state again.
         await persistor.flush();
       }),
