@@ -27,3 +27,10 @@ export function unlockAchievements(babyId: string): AppThunk {
     dispatch(celebrationsQueued(reachedIds.map((achievementId) => ({ achievementId, babyId }))));
   };
 }
+
+/** Two phones' trials together can reach a target that neither phone reached alone. */
+export function unlockMergedAchievements(): AppThunk {
+  return (dispatch, getState) => {
+    for (const baby of getState().babies) dispatch(unlockAchievements(baby.id));
+  };
+}

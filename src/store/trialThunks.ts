@@ -11,7 +11,7 @@ import {
 import { unlockAchievements } from './achievementThunks';
 import { createEditTimestamp, deleteRecords, saveRecords } from './recordThunks';
 import type { RootState } from './rootReducer';
-import { selectTrialHistory } from './selectors';
+import { selectLiveRecords, selectTrialHistory } from './selectors';
 import type { AppThunk } from './types';
 
 /**
@@ -19,8 +19,13 @@ import type { AppThunk } from './types';
  * If the pull deleted it, returns `trial`, so that saving the edit restores it.
  */
 function selectCurrentVersion(state: RootState, trial: Trial): Trial {
-  const history = selectTrialHistory(state, trial.babyId, trial.foodId);
-  return history.find(({ id }) => id === trial.id) ?? trial;
+  const hasSameId = ({ id }: Trial): boolean => id === trial.id;
+  return (
+    selectTrialHistory(state, trial.babyId, trial.foodId).find(hasSameId) ??
+    // The pull may have moved the trial to another baby.
+    selectLiveRecords(state).trials.find(hasSameId) ??
+    trial
+  );
 }
 
 function unlockTrialAchievements(changedTrials: readonly Trial[]): AppThunk {

@@ -9,12 +9,14 @@ import type { RecordSet } from '@/domain/records';
 import { applyRecordChanges } from '@/domain/recordSet';
 import type { PullResponse, SyncFailure } from '@/services/sync/syncClient';
 
+import { unlockMergedAchievements } from '../achievementThunks';
 import { recordsEdited } from '../recordActions';
 import { createEditTimestamp } from '../recordThunks';
 import { selectLiveRecords } from '../selectors';
+import { activeBabySelected } from '../settingsSlice';
 import { installIdRemoved } from '../syncSlice';
 import type { AppThunk } from '../types';
-import { readInstallId, startSyncing } from './accountThunks';
+import { startSyncing } from './accountThunks';
 import { INSTALL_ID_KEY } from './connection';
 import { applyPulledPage } from './pullThunks';
 
@@ -62,11 +64,12 @@ export function linkPhone(
   babyMapping: BabyMapping,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { secureStorage }) => {
-    const previousInstallId = await dispatch(readInstallId());
     await secureStorage.setItem(INSTALL_ID_KEY, installId);
-    // Deletions that were queued for another cloud copy must not reach this one.
-    if (previousInstallId !== installId) dispatch(installIdRemoved({ needsRelink: false }));
+    // Drops the queued deletions, which could otherwise remove a baby that the preview listed.
+    dispatch(installIdRemoved({ needsRelink: false }));
 
+    const { activeBabyId } = getState().settings;
+    const mergedActiveBabyId = activeBabyId && babyMapping[activeBabyId];
     const updatedAt = dispatch(createEditTimestamp());
     const records = getBabyMergeChanges(selectLiveRecords(getState()), babyMapping, updatedAt);
     // A tombstone for a merged baby would discard the trials of a third phone that still has it.
@@ -74,5 +77,7 @@ export function linkPhone(
 
     dispatch(startSyncing());
     for (const page of pages) dispatch(applyPulledPage(page));
+    if (mergedActiveBabyId) dispatch(activeBabySelected(mergedActiveBabyId));
+    dispatch(unlockMergedAchievements());
   };
 }

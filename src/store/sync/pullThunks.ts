@@ -2,7 +2,7 @@ import { getPulledKeys, resolvePull } from '@/domain/pullResolution';
 import { getLatestUpdatedAt, listRecords, SETTINGS_KEY } from '@/domain/recordSet';
 import type { PullResponse } from '@/services/sync/syncClient';
 
-import { unlockAchievements } from '../achievementThunks';
+import { unlockMergedAchievements } from '../achievementThunks';
 import { recordsPulled } from '../recordActions';
 import type { AppThunk } from '../types';
 import type { RefreshOutcome, SyncConnection } from './connection';
@@ -42,10 +42,7 @@ export function pullChanges({
       dispatch(applyPulledPage(result.data));
       hasMore = result.data.hasMore;
     }
-    // Two phones' trials together can reach a target that neither phone reached alone.
-    if (getState().trials !== trialsBeforePull) {
-      for (const baby of getState().babies) dispatch(unlockAchievements(baby.id));
-    }
+    if (getState().trials !== trialsBeforePull) dispatch(unlockMergedAchievements());
     return 'succeeded';
   };
 }
