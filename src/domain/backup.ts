@@ -38,28 +38,32 @@ export interface BackupFailure {
 
 export type BackupParseResult = { ok: true; backup: BackupFile } | BackupFailure;
 
-/** Keeps a record importable that was stamped after `MAX_BACKUP_TIMESTAMP` by a wrong clock. */
-function clampTimestamps<T extends { updatedAt: Timestamp }>(record: T): T {
-  if (record.updatedAt <= MAX_BACKUP_TIMESTAMP) return record;
-  const lateEntries = Object.entries(record).filter(
+/** Keeps `fields` importable after a wrong clock has stamped them past `MAX_BACKUP_TIMESTAMP`. */
+function clampTimestamps<Fields extends object>(fields: Fields): Fields {
+  const lateEntries = Object.entries(fields).filter(
     ([name, value]) => name.endsWith('At') && String(value ?? '') > MAX_BACKUP_TIMESTAMP,
   );
   return {
-    ...record,
+    ...fields,
     ...Object.fromEntries(lateEntries.map(([name]) => [name, MAX_BACKUP_TIMESTAMP])),
   };
+}
+
+/** No timestamp that a phone puts on a record is later than its `updatedAt`. */
+function clampRecord<T extends AnyRecord>(record: T): T {
+  return record.updatedAt > MAX_BACKUP_TIMESTAMP ? clampTimestamps(record) : record;
 }
 
 export function serializeBackup(content: BackupContent, exportedAt: Timestamp): string {
   const backup: BackupFile = {
     formatVersion: BACKUP_FORMAT_VERSION,
     exportedAt,
-    babies: content.babies.map(clampTimestamps),
-    trials: content.trials.map(clampTimestamps),
-    achievements: content.achievements.map(clampTimestamps),
+    babies: content.babies.map(clampRecord),
+    trials: content.trials.map(clampRecord),
+    achievements: content.achievements.map(clampRecord),
     settings: clampTimestamps(content.settings),
   };
-  return JSON.stringify(backup);
+  return JSON.stringify(clampTimestamps(backup));
 }
 
 function getFieldFailure(error: z.core.$ZodError): BackupFailure {

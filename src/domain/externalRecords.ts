@@ -53,6 +53,11 @@ function createOptionalTextSchema(maxLength: number): z.ZodMiniType<string | nul
 
 export const identifierSchema = createTextSchema(MAX_IDENTIFIER_LENGTH);
 
+const deletedSchema = z.pipe(
+  createOptionalSchema(z.boolean()),
+  z.transform((deleted) => deleted ?? false),
+);
+
 export const externalBabySchema = z.object({
   id: uuidSchema,
   name: createTextSchema(MAX_BABY_NAME_LENGTH),
@@ -60,7 +65,7 @@ export const externalBabySchema = z.object({
   avatar: createOptionalTextSchema(MAX_AVATAR_LENGTH),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  deleted: z._default(z.boolean(), false),
+  deleted: deletedSchema,
 });
 
 export const externalTrialSchema = z.object({
@@ -78,5 +83,5 @@ export const externalTrialSchema = z.object({
   dishName: createOptionalTextSchema(MAX_DISH_NAME_LENGTH),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  deleted: z._default(z.boolean(), false),
+  deleted: deletedSchema,
 });

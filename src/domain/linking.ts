@@ -23,7 +23,9 @@ export type BabyMapping = Readonly<Record<string, string | null>>;
 /** Returns the install id that `text` spells, ignoring case, spaces and dashes, or null. */
 export function parseSyncCode(text: string): string | null {
   // Keyboards and chat apps turn hyphens into other dashes and add invisible format characters.
-  const digits = text.replace(/[\s\u200B-\u2015\u2212-]/g, '').toLowerCase();
+  const digits = text
+    .replace(/[\s\u200B-\u2015\u202A-\u202E\u2060-\u2069\u2212-]/g, '')
+    .toLowerCase();
   if (!/^[0-9a-f]{32}$/.test(digits)) return null;
   return digits.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }

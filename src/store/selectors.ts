@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { ACHIEVEMENT_TARGETS, getAchievementCounts } from '@/domain/achievements';
+import { ACHIEVEMENT_IDS, getAchievementCounts } from '@/domain/achievements';
 import { FOODS, type Food } from '@/domain/atlas';
 import type { CalendarDate } from '@/domain/calendarDate';
 import {
@@ -135,6 +135,7 @@ export const selectUnlockedAchievements = createSelector(
   [(state: RootState) => state.achievements, selectBabyIdArgument],
   (achievements, babyId): Achievement[] =>
     achievements.filter(
-      (achievement) => achievement.babyId === babyId && achievement.id in ACHIEVEMENT_TARGETS,
+      (achievement) =>
+        achievement.babyId === babyId && ACHIEVEMENT_IDS.some((id) => id === achievement.id),
     ),
 );
