@@ -1,5 +1,5 @@
 import type { PushBatch } from '@/domain/pushBatches';
-import type { AnyRecord, SyncedSettings } from '@/domain/records';
+import type { AnyRecord, SyncedSettings, Tombstone } from '@/domain/records';
 import {
   createTombstone,
   getRecordKey,
@@ -16,20 +16,26 @@ interface Row<Value> {
   storedAt: number;
 }
 
+type StoredRecord = AnyRecord | Tombstone;
+
+function isTombstone(record: StoredRecord): record is Tombstone {
+  return 'recordType' in record;
+}
+
+function isLiveRecord(record: StoredRecord): record is AnyRecord {
+  return !isTombstone(record);
+}
+
 /** The records of one install id, with the merge rules of the Flask server. */
 export class MemoryInstall {
   isRevoked = false;
-  private readonly recordRows = new Map<string, Row<AnyRecord>>();
+  private readonly recordRows = new Map<string, Row<StoredRecord>>();
   private settingsRow: Row<SyncedSettings> | undefined;
   private lastStoredAt = 0;
 
   push(batch: PushBatch): PushResponse {
     const records = listRecords(batch);
-    for (const record of records) {
-      const storedRecord = this.recordRows.get(getRecordKey(record))?.value;
-      const mergedRecord = storedRecord ? mergeVersions(storedRecord, record) : record;
-      if (mergedRecord !== storedRecord) this.storeRecord(mergedRecord);
-    }
+    for (const record of records) this.mergeRecord(record);
     if (batch.settings && batch.settings.updatedAt > (this.settingsRow?.value.updatedAt ?? '')) {
       this.settingsRow = this.createRow(batch.settings);
     }
@@ -49,9 +55,9 @@ export class MemoryInstall {
     const values = pageRows.map((row) => row.value);
     const records = values.filter((value) => 'id' in value);
     return {
-      ...groupRecordsByType(records.filter((record) => !record.deleted)),
+      ...groupRecordsByType(records.filter(isLiveRecord)),
       settings: values.find((value) => 'themeId' in value) ?? null,
-      tombstones: records.filter((record) => record.deleted).map(createTombstone),
+      tombstones: records.filter(isTombstone),
       cursor: new Date(pageRows.at(-1)?.storedAt ?? sinceMs).toISOString(),
       hasMore: changedRows.length > pageSize,
     };
@@ -68,17 +74,31 @@ export class MemoryInstall {
     return { value, storedAt: this.lastStoredAt };
   }
 
+  private mergeRecord(record: AnyRecord): void {
+    const storedRecord = this.recordRows.get(getRecordKey(record))?.value;
+    if (storedRecord && isLiveRecord(storedRecord)) {
+      const mergedRecord = mergeVersions(storedRecord, record);
+      if (mergedRecord !== storedRecord) this.storeRecord(mergedRecord);
+    } else if (!storedRecord || record.updatedAt > storedRecord.updatedAt) {
+      this.storeRecord(record);
+    }
+  }
+
   private storeRecord(record: AnyRecord): void {
-    this.recordRows.set(getRecordKey(record), this.createRow(record));
+    const value = record.deleted ? createTombstone(record) : record;
+    this.recordRows.set(getRecordKey(record), this.createRow(value));
   }
 
   private deleteRecordsOfDeletedBabies(): void {
     const records = Array.from(this.recordRows.values(), (row) => row.value);
     const deletedBabyIds = new Set(
-      records.filter((record) => isBaby(record) && record.deleted).map(({ id }) => id),
+      records
+        .filter(isTombstone)
+        .filter(({ recordType }) => recordType === 'baby')
+        .map(({ id }) => id),
     );
-    for (const record of records) {
-      if (!isBaby(record) && !record.deleted && deletedBabyIds.has(record.babyId)) {
+    for (const record of records.filter(isLiveRecord)) {
+      if (!isBaby(record) && deletedBabyIds.has(record.babyId)) {
         this.storeRecord({ ...record, deleted: true });
       }
     }

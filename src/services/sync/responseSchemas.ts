@@ -14,7 +14,8 @@ import type { PullResponse, PushResponse } from './syncClient';
 
 export const pushResponseSchema: z.ZodMiniType<PushResponse> = z.object({ receivedCount: z.int() });
 
-export const pullResponseSchema: z.ZodMiniType<PullResponse> = z.object({
+/** The fields that a pull response shares with a push request. */
+export const syncedRecordsSchema = z.object({
   babies: z.array(externalBabySchema),
   trials: z.array(externalTrialSchema),
   achievements: z.array(
@@ -27,6 +28,9 @@ export const pullResponseSchema: z.ZodMiniType<PullResponse> = z.object({
     }),
   ),
   settings: z.nullable(z.object({ themeId: identifierSchema, updatedAt: timestampSchema })),
+});
+
+export const pullResponseSchema: z.ZodMiniType<PullResponse> = z.extend(syncedRecordsSchema, {
   tombstones: z.array(
     z.object({
       recordType: z.enum(['baby', 'trial', 'achievement']),
