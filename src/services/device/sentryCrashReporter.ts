@@ -1,12 +1,21 @@
-import * as Sentry from '@sentry/react-native';
+import {
+  captureException,
+  init as initSentry,
+  type ErrorEvent,
+  type Exception,
+  type ReactNativeOptions,
+  type StackFrame,
+} from '@sentry/react-native';
 
 import type { CrashReporter } from '../crashReporter';
+
+const ERROR_TYPE_PATTERN = /^[\w.]*(Error|Exception)$/;
 
 /**
  * Rebuilds `event` from the fields that cannot hold a user's text. That leaves out the user,
  * breadcrumbs, extras, the device name and every exception message.
  */
-function scrubEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function scrubEvent(event: ErrorEvent): ErrorEvent {
   const {
     type,
     event_id,
@@ -27,21 +36,34 @@ function scrubEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   };
 }
 
-function scrubException({ type, mechanism, stacktrace }: Sentry.Exception): Sentry.Exception {
+function scrubException({ type, mechanism, stacktrace }: Exception): Exception {
   return {
-    type,
+    // The SDK takes the type of a cause from its `name`, which on a baby record is the baby's name.
+    type: type && ERROR_TYPE_PATTERN.test(type) ? type : 'Error',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    // The stack parser reads a message's later lines as frames. Those have no position.
-    stacktrace: { frames: stacktrace?.frames?.filter((frame) => frame.colno !== undefined) },
+    stacktrace: { frames: scrubFrames(stacktrace?.frames ?? []) },
   };
 }
 
+/**
+ * The stack parser reads a message line such as "at lunch (12:30:00)" as a frame of the function
+ * "lunch", so only positions are kept. The SDK has already replaced `filename` with the bundle's
+ * name, and the source maps supply the function names.
+ */
+function scrubFrames(frames: StackFrame[]): StackFrame[] {
+  return frames
+    .filter((frame) => frame.colno !== undefined)
+    .map(({ filename, lineno, colno, in_app }) => ({ filename, lineno, colno, in_app }));
+}
+
 /** Tracing and replay rates stay unset, because even a rate of 0 installs those integrations. */
-export function createSentryOptions(dsn: string): Sentry.ReactNativeOptions {
+function createSentryOptions(dsn: string): ReactNativeOptions {
   return {
     dsn,
     sendDefaultPii: false,
     sendClientReports: false,
+    attachScreenshot: false,
+    attachViewHierarchy: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     enableAppHangTracking: false,
@@ -56,6 +78,6 @@ export function createSentryOptions(dsn: string): Sentry.ReactNativeOptions {
 /** Without `dsn`, Sentry is never loaded and reports are dropped. */
 export function createSentryCrashReporter(dsn: string | undefined): CrashReporter {
   if (!dsn) return { reportError: () => undefined };
-  Sentry.init(createSentryOptions(dsn));
-  return { reportError: (error) => void Sentry.captureException(error) };
+  initSentry(createSentryOptions(dsn));
+  return { reportError: (error) => void captureException(error) };
 }
