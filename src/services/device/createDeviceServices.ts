@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import * as Crypto from 'expo-crypto';
+import { randomUUID } from 'expo-crypto';
 
 import { resolveApiUrl } from '../sync/apiUrl';
 import { createHttpSyncClient } from '../sync/httpSyncClient';
@@ -29,6 +29,6 @@ export function createDeviceServices(): Services {
       resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri),
     ),
     clock: { getNow: () => new Date() },
-    generateUuid: () => Crypto.randomUUID(),
+    generateUuid: () => randomUUID(),
   };
 }

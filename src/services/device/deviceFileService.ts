@@ -1,13 +1,13 @@
-import * as DocumentPicker from 'expo-document-picker';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import * as Sharing from 'expo-sharing';
+import { shareAsync } from 'expo-sharing';
 
 import type { FileService } from '../fileService';
 
 export const deviceFileService: FileService = {
   async pickFile() {
     // Android file managers often mislabel JSON, so the picker accepts every type.
-    const { assets } = await DocumentPicker.getDocumentAsync({
+    const { assets } = await getDocumentAsync({
       type: '*/*',
       copyToCacheDirectory: true,
     });
@@ -20,6 +20,6 @@ export const deviceFileService: FileService = {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
     file.write(json);
-    await Sharing.shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 };

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
-import * as Print from 'expo-print';
-import * as Sharing from 'expo-sharing';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 
 import type { PdfService } from '../pdfService';
 
@@ -9,10 +9,10 @@ const IOS_PAGE_MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
 
 export const devicePdfService: PdfService = {
   async sharePdf(fileName, html) {
-    const { uri } = await Print.printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
+    const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
     // The printed file has a random name, which the recipient would see.
     const namedFile = new File(Paths.cache, fileName);
     await new File(uri).move(namedFile, { overwrite: true });
-    await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 };

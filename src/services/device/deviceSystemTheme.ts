@@ -1,4 +1,4 @@
-import * as SystemUI from 'expo-system-ui';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
 import type { SystemTheme } from '../types';
@@ -8,6 +8,6 @@ export const deviceSystemTheme: SystemTheme = {
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   },
   setBackgroundColor(color) {
-    void SystemUI.setBackgroundColorAsync(color);
+    void setBackgroundColorAsync(color);
   },
 };

@@ -1,13 +1,13 @@
-import * as Clipboard from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import type { TextSharing } from '../types';
 
 export const deviceTextSharing: TextSharing = {
   async copyText(text) {
-    await Clipboard.setStringAsync(text);
+    await setStringAsync(text);
   },
-  pasteText: () => Clipboard.getStringAsync(),
+  pasteText: () => getStringAsync(),
   async shareText(text) {
     await Share.share({ message: text });
   },
