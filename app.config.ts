@@ -6,10 +6,15 @@ import nativeColors from './src/theme/nativeColors.json';
 const APPLICATION_ID = 'app.threespoons.mobile';
 const BRAND_DIRECTORY = './assets/images/brand';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl ?? ''} must be an https:// URL in a release build`);
+function validateReleaseApiUrl(apiUrl = ''): void {
+  // `expo export` only checks the bundles and makes no installable app, so it needs no server.
+  if (apiUrl === '' && process.argv.includes('export')) return;
+  if (!apiUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL="${apiUrl}" must be an https:// URL in a release build`);
+  }
 }
+
+if (process.env.NODE_ENV === 'production') validateReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 const config: ExpoConfig = {
   name: 'Three Spoons',
@@ -22,8 +27,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    // By default AsyncStorage, and so the log, is left out of device backups.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // By default AsyncStorage, and so the log, is left out of device backups.
+      RCTAsyncStorageExcludeFromBackup: false,
+      // Plain HTTP reaches only the local network, where Metro and the development server run.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -55,9 +64,10 @@ const config: ExpoConfig = {
     ],
     // Its own Android backup rules would leave out the log; withAndroidBackupRules replaces them.
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    // The plugin's dialog theme is light in dark mode too, so the accent has no dark variant.
     [
       '@react-native-community/datetimepicker',
-      { android: { datePicker: { colorAccent: nativeColors.androidDatePickerAccent } } },
+      { android: { datePicker: { colorAccent: { light: nativeColors.androidDatePickerAccent } } } },
     ],
     // The plugin uploads source maps during a release build, which fails without a Sentry project.
     ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
