@@ -39,19 +39,22 @@ export function getTrialValues(trial: Trial): TrialValues {
   };
 }
 
+function getTrialNumberError(text: string): string | undefined {
+  const trialNumber = Number(text);
+  const isValid = /^\d+$/.test(text.trim()) && trialNumber >= 1 && trialNumber <= MAX_TRIAL_NUMBER;
+  return isValid ? undefined : t('trial.numberInvalid', { max: MAX_TRIAL_NUMBER });
+}
+
 export function validateTrial(
   values: TrialValues,
   { baby, trial, today }: TrialContext,
 ): FieldErrors<TrialValues> {
   const errors = validateTrialDetails(values, [baby], today);
-  const trialNumber = Number(values.trialNumber);
-  const isNumberValid =
-    Number.isInteger(trialNumber) && trialNumber >= 1 && trialNumber <= MAX_TRIAL_NUMBER;
   return {
     ...errors,
     // After travel to the west, a stored date can be later than today.
     date: values.date === trial?.date ? undefined : errors.date,
-    trialNumber: isNumberValid ? undefined : t('trial.numberInvalid', { max: MAX_TRIAL_NUMBER }),
+    trialNumber: getTrialNumberError(values.trialNumber),
   };
 }
 
