@@ -5,6 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 
+import { useCloseScreen } from './useCloseScreen';
+
 export type CommitAndExit = (commit: () => void, exit?: () => void) => void;
 
 /**
@@ -15,6 +17,7 @@ export function useEditorExit(hasUnsavedChanges: boolean): CommitAndExit {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const closeScreen = useCloseScreen();
   const hasCommitted = useRef(false);
 
   function confirmDiscard(): Promise<boolean> {
@@ -30,7 +33,7 @@ export function useEditorExit(hasUnsavedChanges: boolean): CommitAndExit {
     if (hasCommitted.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return (commit, exit = navigation.goBack) => {
+  return (commit, exit = closeScreen) => {
     if (hasCommitted.current) return;
     hasCommitted.current = true;
     Keyboard.dismiss();
