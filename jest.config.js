@@ -43,6 +43,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each whole-app test file leaves its copy of React Native in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'unit',
