@@ -69,7 +69,8 @@ export async function runScenario(
     device.services.syncClient.requestFailure = null;
     await ALL_OPERATIONS.enableSync(device);
   }
-  // A pull can leave a merged reaction or a new achievement: one round pushes it, one pulls it.
-  await refreshDevices(...devices, ...devices);
+  // The first round pulls what every device pushed. That can leave a merged reaction or a new
+  // achievement pending, which the second round pushes and the third pulls.
+  await refreshDevices(...devices, ...devices, ...devices);
   return { ...simulation, newDevice: await createSyncedDevice([], createServices()) };
 }
