@@ -26,6 +26,7 @@ const BIRTH_DATE = '2024-01-15';
 
 /** `deviceA` has one baby and one meal of egg. `deviceB` is linked to it from first run. */
 const test = baseTest.extend<{ babyName: string; deviceA: Page; deviceB: Page }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   babyName: async ({}, provideFixture) => provideFixture(`Mia ${randomUUID().slice(0, 8)}`),
   deviceA: async ({ page, babyName }, provideFixture) => {
     await openApp(page);

@@ -2,6 +2,7 @@ import { FOODS } from '@/domain/atlas';
 import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import { AMOUNTS, PREFERENCES, type RecordSet } from '@/domain/records';
 
+import { createRandomGenerator, type RandomGenerator } from './random';
 import { createSampleBaby, createSampleTrials, type SampleMeal } from './sampleRecords';
 
 const FOODS_PER_MEAL = 3;
@@ -9,19 +10,7 @@ const MEALS_PER_DAY = 4;
 const REACTION_PROBABILITY = 0.01;
 const NOTE_PROBABILITY = 0.2;
 
-/** A Lehmer generator of numbers in [0, 1), so that one seed always gives the same sample. */
-function createRandomGenerator(seed: number): () => number {
-  const modulus = 2 ** 31 - 1;
-  let state = (seed % (modulus - 1)) + 1;
-  return () => {
-    state = (state * 48_271) % modulus;
-    return state / modulus;
-  };
-}
-
-function generateMeals(mealCount: number, getRandom: () => number): SampleMeal[] {
-  const pickItem = <Item>(items: readonly Item[]): Item =>
-    items[Math.floor(getRandom() * items.length)] as Item;
+function generateMeals(mealCount: number, { getRandom, pickItem }: RandomGenerator): SampleMeal[] {
   // Half of all picks come from a few staples, as in a real diet.
   const stapleFoods = Array.from({ length: 15 }, () => pickItem(FOODS));
 
@@ -51,7 +40,7 @@ export function createGeneratedSample(
   seed: number,
   today: CalendarDate,
 ): RecordSet {
-  const getRandom = createRandomGenerator(seed);
+  const generator = createRandomGenerator(seed);
   const trialsPerBaby = Math.ceil(trialCount / 2);
   const mealCount = Math.ceil(trialsPerBaby / FOODS_PER_MEAL);
   const birthDate = addCalendarDays(today, -(185 + Math.ceil(mealCount / MEALS_PER_DAY)));
@@ -60,7 +49,7 @@ export function createGeneratedSample(
     createSampleBaby('Leo', '🦊', birthDate),
   ];
   const trials = babies.flatMap((baby) =>
-    createSampleTrials(baby, generateMeals(mealCount, getRandom), today).slice(-trialsPerBaby),
+    createSampleTrials(baby, generateMeals(mealCount, generator), today).slice(-trialsPerBaby),
   );
   return { babies, trials: trials.slice(0, trialCount), achievements: [] };
 }

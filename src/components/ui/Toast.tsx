@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -43,14 +44,17 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts above the tab bar or a screen's main button, within reach of the thumb. */
 export function ToastHost(): ReactElement {
-  const bottomOffset = useBottomInset() + SIZE.tabBar + SPACING.sm;
+  // The library's own keyboard avoidance works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomOffset =
+    Math.max(useBottomInset(), keyboardHeight + SPACING.md) + SIZE.tabBar + SPACING.sm;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="themed"
       position="bottom"
       bottomOffset={bottomOffset}
-      keyboardOffset={SIZE.button + 2 * SPACING.lg}
+      avoidKeyboard={false}
     />
   );
 }

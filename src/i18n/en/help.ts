@@ -78,7 +78,7 @@ export const help = {
         },
         {
           title: 'Crash reports',
-          text: 'If the app crashes, it may send Sentry the place in the code, the app version and technical details of the phone. Names, notes and records are never attached.',
+          text: 'If the app crashes or hits an error, it may send Sentry the place in the code, the app version, technical details of the phone and the error, and a random number that is not your sync code. The app never attaches names, notes or records.',
         },
       ],
     },
