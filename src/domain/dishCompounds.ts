@@ -1,28 +1,36 @@
-import { createTermPredicate, getPhraseKey, type Term } from './dishParsing';
+import { createTermPredicate, expandPhrases, type Term } from './dishParsing';
 import vocabulary from './matchingVocabulary.json';
+import { isMisspelling } from './tokenization';
 
-/** Describes compounds in which one of `forms` directly follows a base, as in "oat milk". */
+/** Describes compounds of a base and a form, as in "oat milk". */
 interface CompoundRule {
   readonly forms: readonly string[];
+  /** Foods whose name and every alias are forms. */
+  readonly formFoodIds?: readonly string[];
   readonly bases: readonly string[];
   readonly baseCategories?: readonly string[];
+  /** Phrases that make a base an ingredient when "and" joins them: "tomato and lentil pasta". */
+  readonly coIngredients?: readonly string[];
 }
 
-const PHRASE_LISTS: Readonly<Record<string, readonly string[]>> = vocabulary.phraseLists;
-
-/** Converts `phrases` to keys, replacing each "@name" with the phrase list of that name. */
-function expandPhrases(phrases: readonly string[]): string[] {
-  return phrases.flatMap((phrase) => PHRASE_LISTS[phrase] ?? phrase).map(getPhraseKey);
-}
+/** Lower than the limit for foods, because a misspelled base ("almnd milk") only removes a match. */
+const MIN_MISSPELLED_BASE_LENGTH = 6;
 
 function compileRule(rule: CompoundRule): CompoundRule {
-  return { ...rule, forms: expandPhrases(rule.forms), bases: expandPhrases(rule.bases) };
+  return {
+    ...rule,
+    forms: expandPhrases(rule.forms),
+    bases: expandPhrases(rule.bases),
+    coIngredients: expandPhrases(rule.coIngredients ?? []),
+  };
 }
 
 const BASE_RULES = vocabulary.baseRules.map(compileRule);
+const DISTANT_BASE_RULES = vocabulary.distantBaseRules.map(compileRule);
 const QUALIFIER_RULES = vocabulary.qualifierRules.map(compileRule);
 
 const isNonBase = createTermPredicate(vocabulary.nonBasePhrases);
+const isSourcePhrase = createTermPredicate(vocabulary.sourcePhrases);
 const isStandaloneAlias = createTermPredicate(vocabulary.standaloneAliases);
 const isSeparator = createTermPredicate([...vocabulary.separators, ...vocabulary.clauseSeparators]);
 
@@ -30,24 +38,47 @@ function isWord(term: Term | undefined): boolean {
   return term !== undefined && !isSeparator(term);
 }
 
-function matchesRule(rule: CompoundRule, base: Term | undefined, form: Term | undefined): boolean {
-  if (!base || !form || isNonBase(base) || !rule.forms.includes(form.key)) return false;
-  if (base.food && rule.baseCategories?.includes(base.food.category)) return true;
-  return rule.bases.some((baseKey) => ` ${form.precedingKey}`.endsWith(` ${baseKey}`));
+function isForm(rule: CompoundRule, { key, food }: Term): boolean {
+  return rule.forms.includes(key) || (!!food && !!rule.formFoodIds?.includes(food.id));
+}
+
+function isBase(rule: CompoundRule, term: Term): boolean {
+  const precedingText = ` ${term.precedingKey}`;
+  const isIngredient = rule.coIngredients?.some((key) => precedingText.endsWith(` ${key} and`));
+  if (isIngredient || isNonBase(term)) return false;
+  if (term.food && rule.baseCategories?.includes(term.food.category)) return true;
+  return rule.bases.some(
+    (baseKey) =>
+      `${precedingText} ${term.key}`.endsWith(` ${baseKey}`) ||
+      isMisspelling(term.key, baseKey, MIN_MISSPELLED_BASE_LENGTH),
+  );
+}
+
+function isCompound(rules: readonly CompoundRule[], base?: Term, form?: Term): boolean {
+  return !!base && !!form && rules.some((rule) => isForm(rule, form) && isBase(rule, base));
+}
+
+/** Returns the terms between the term at `index` and the last separator before it. */
+function getPrecedingWords(terms: readonly Term[], index: number): Term[] {
+  let startIndex = index;
+  while (isWord(terms[startIndex - 1])) startIndex -= 1;
+  return terms.slice(startIndex, index);
 }
 
 /**
- * Returns the terms that an adjacent term overrides: a form after a named base ("milk" in
- * "oat milk"), a qualifier before a form ("duck" in "duck liver"), and an alias that holds only
- * on its own ("mash" in "banana mash").
+ * Returns the terms that another term overrides: a form with a named base ("oat milk", "milk made
+ * from oats", "ragi methi roti"), a qualifier before a form ("duck" in "duck liver"), and an alias
+ * that holds only on its own ("mash" in "banana mash").
  */
 export function findOverriddenTerms(terms: readonly Term[]): Term[] {
   return terms.filter((term, index) => {
     const previousTerm = terms[index - 1];
     const nextTerm = terms[index + 1];
     return (
-      BASE_RULES.some((rule) => matchesRule(rule, previousTerm, term)) ||
-      QUALIFIER_RULES.some((rule) => matchesRule(rule, term, nextTerm)) ||
+      isCompound(BASE_RULES, previousTerm, term) ||
+      (isSourcePhrase(nextTerm) && isCompound(BASE_RULES, terms[index + 2], term)) ||
+      getPrecedingWords(terms, index).some((base) => isCompound(DISTANT_BASE_RULES, base, term)) ||
+      isCompound(QUALIFIER_RULES, term, nextTerm) ||
       (isStandaloneAlias(term) && (isWord(previousTerm) || isWord(nextTerm)))
     );
   });

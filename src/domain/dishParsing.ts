@@ -14,10 +14,19 @@ export interface Term {
 type PhraseIndex = ReadonlyMap<string, Food | undefined>;
 
 const MAX_PHRASE_WORDS = 4;
+const BRACKETED_TEXT = /\(([^()]*)\)/;
+/** A last word after a dash or colon is read as bracketed: "milk - oat". */
+const TRAILING_WORD = /(?:\s[-–]|:)\s([a-z]+)\s*$/i;
+/** A quoted word denotes an imitation, as in: chickpea "tuna". */
+const QUOTED_WORD = /(^|\s)["“'‘][a-z]{3,}["”'’](?![a-z])/gi;
+const PHRASE_LISTS: Readonly<Record<string, readonly string[]>> = vocabulary.phraseLists;
+const UNSTEMMED_TOKENS = new Set(vocabulary.unstemmedWords.flatMap(tokenizeText));
 const FILLER_STEMS = new Set(vocabulary.fillers.map(stemToken));
 const NON_FOOD_PHRASES = [
   ...vocabulary.clauseSeparators,
   ...vocabulary.leadingNegations,
+  ...vocabulary.sourcePhrases,
+  ...vocabulary.dietLabels.flatMap((label) => label.phrases),
   ...vocabulary.negatableGroups.flatMap((group) => group.phrases),
   ...vocabulary.qualifierRules.flatMap((rule) => rule.forms),
   ...vocabulary.nonAtlasPhrases,
@@ -27,7 +36,7 @@ const phraseIndexCache = new WeakMap<readonly Food[], PhraseIndex>();
 
 function getStems(text: string): string[] {
   return tokenizeText(text)
-    .map(stemToken)
+    .map((token) => (UNSTEMMED_TOKENS.has(token) ? token : stemToken(token)))
     .filter((stem) => !FILLER_STEMS.has(stem));
 }
 
@@ -36,11 +45,23 @@ export function getPhraseKey(phrase: string): string {
   return getStems(phrase).join(' ');
 }
 
+/** Converts `phrases` to keys, replacing each "@name" with the phrase list of that name. */
+export function expandPhrases(phrases: readonly string[]): string[] {
+  return phrases.flatMap((phrase) => PHRASE_LISTS[phrase] ?? phrase).map(getPhraseKey);
+}
+
 /** Returns a predicate that tests whether a term is one of `phrases`. */
 export function createTermPredicate(phrases: readonly string[]): (term?: Term) => boolean {
-  const keys = new Set(phrases.map(getPhraseKey));
+  const keys = new Set(expandPhrases(phrases));
   return (term) => term !== undefined && keys.has(term.key);
 }
+
+const isSeparator = createTermPredicate(vocabulary.separators);
+const isNonModifier = createTermPredicate([
+  ...vocabulary.nonModifiers,
+  ...vocabulary.trailingNegations,
+]);
+const isDietLabel = createTermPredicate(vocabulary.dietLabels.flatMap((label) => label.phrases));
 
 function buildPhraseIndex(foods: readonly Food[]): PhraseIndex {
   const phraseIndex = new Map<string, Food | undefined>();
@@ -60,12 +81,8 @@ function findFood(key: string, phraseIndex: PhraseIndex): Food | undefined {
   return undefined;
 }
 
-/** Splits `dishName` into terms from left to right, taking the longest known phrase each time. */
-export function parseDishName(dishName: string, foods: readonly Food[]): Term[] {
-  const phraseIndex = phraseIndexCache.get(foods) ?? buildPhraseIndex(foods);
-  phraseIndexCache.set(foods, phraseIndex);
-
-  const stems = getStems(dishName);
+/** Splits `stems` into terms from left to right, taking the longest known phrase each time. */
+function splitTerms(stems: readonly string[], phraseIndex: PhraseIndex): Term[] {
   const terms: Term[] = [];
   let startIndex = 0;
   while (startIndex < stems.length) {
@@ -77,4 +94,78 @@ export function parseDishName(dishName: string, foods: readonly Food[]): Term[] 
     startIndex += phraseStems.length;
   }
   return terms;
+}
+
+/**
+ * Returns whether `terms` is one modifier or a choice of them ("oat or almond"). A diet label that
+ * is not a food is no modifier, because its position sets its scope.
+ */
+function isModifier(terms: readonly Term[]): boolean {
+  return terms.every((term, index) =>
+    index % 2 === 1
+      ? term.key === 'or'
+      : !isNonModifier(term) && (!!term.food || !isDietLabel(term)),
+  );
+}
+
+/**
+ * Appends `bracketedStems` to `stems`. They replace a food that they repeat ("milk (breast milk)"),
+ * and go before a food that they modify ("milk (oat)").
+ */
+function appendBracketedStems(
+  stems: readonly string[],
+  bracketedStems: readonly string[],
+  phraseIndex: PhraseIndex,
+): string[] {
+  const noun = splitTerms(stems, phraseIndex).pop();
+  if (!noun?.food) return [...stems, ...bracketedStems];
+
+  const nounStems = noun.key.split(' ');
+  const leadingStems = stems.slice(0, -nounStems.length);
+  if (bracketedStems.join(' ').endsWith(` ${noun.key}`))
+    return [...leadingStems, ...bracketedStems];
+  return isModifier(splitTerms(bracketedStems, phraseIndex))
+    ? [...leadingStems, ...bracketedStems, ...nounStems]
+    : [...stems, ...bracketedStems];
+}
+
+function getDishStems(dishName: string, phraseIndex: PhraseIndex): string[] {
+  const segments = dishName
+    .replace(QUOTED_WORD, ',')
+    .replace(TRAILING_WORD, '($1)')
+    .split(BRACKETED_TEXT);
+  return segments
+    .map(getStems)
+    .reduce((stems, segmentStems, index) =>
+      index % 2 === 1
+        ? appendBracketedStems(stems, segmentStems, phraseIndex)
+        : [...stems, ...segmentStems],
+    );
+}
+
+/**
+ * Returns the food that `item` names with the noun of `nextItem`: pumpkin seed in "pumpkin and
+ * sunflower seeds". The noun is not shared if both items are foods without it ("pumpkin and chia seeds").
+ */
+function findSharedNounFood(
+  item: Term,
+  nextItem: Term | undefined,
+  phraseIndex: PhraseIndex,
+): Food | undefined {
+  const [modifier = '', noun = ''] = nextItem?.key.split(' ') ?? [];
+  if (!vocabulary.sharedNouns.includes(noun) || (item.food && phraseIndex.get(modifier)))
+    return undefined;
+  return phraseIndex.get(`${item.key} ${noun}`);
+}
+
+/** Splits `dishName` into terms, each with the one of `foods` that it names, if any. */
+export function parseDishName(dishName: string, foods: readonly Food[]): Term[] {
+  const phraseIndex = phraseIndexCache.get(foods) ?? buildPhraseIndex(foods);
+  phraseIndexCache.set(foods, phraseIndex);
+
+  const stems = getDishStems(dishName, phraseIndex);
+  return splitTerms(stems, phraseIndex).map((term, index, terms) => {
+    if (!isSeparator(terms[index + 1])) return term;
+    return { ...term, food: findSharedNounFood(term, terms[index + 2], phraseIndex) ?? term.food };
+  });
 }

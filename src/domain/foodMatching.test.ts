@@ -186,6 +186,142 @@ describe('matchFoods', () => {
   });
 
   it.each([
+    ['rice cheeses', ['rice']],
+    ['cashew brie', ['cashew']],
+    ['coconut labneh', ['coconut']],
+  ])('applies a base to every alias of a form: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['milk (oat)', ['oat']],
+    ['milk (soy)', ['soy-milk']],
+    ['milk (oat or almond)', ['oat', 'almond']],
+    ['milk (breast milk)', []],
+    ['milk - oat', ['oat']],
+    ['yogurt made from coconut milk', ['coconut']],
+  ])('applies a base that follows its form: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['lentil (red) pasta', ['lentil']],
+    ['oat (milk)', ['oat']],
+  ])('applies a base across brackets: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['sweet potato (mashed)', ['sweet-potato']],
+    ['peanut butter (smooth)', ['peanut']],
+  ])('keeps a phrase whole before brackets: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['ragi methi roti', ['finger-millet']],
+    ['buckwheat banana bread', ['buckwheat', 'banana']],
+  ])('applies a flour base across other words: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['ragi porridge and roti', ['finger-millet', 'wheat']],
+    ['rice dal roti', ['rice', 'lentil', 'wheat']],
+  ])('limits a distant base to flours in the same phrase: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['peanit butter', []],
+    ['cocnut milk', ['coconut']],
+    ['brest milk', []],
+  ])('applies a misspelled base: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['red pepper and lentil pasta', ['bell-pepper', 'lentil', 'wheat']],
+    ['banana and lentil pasta', ['banana', 'lentil']],
+  ])(
+    'reads a pulse as an ingredient only after a sauce ingredient: %s',
+    (dishName, expectedIds) => {
+      expect(matchFoodIds(dishName)).toEqual(expectedIds);
+    },
+  );
+
+  it.each([
+    ['pumpkin and sunflower seeds', ['pumpkin-seed', 'sunflower-seed']],
+    ['sunflower & pumpkin seeds', ['sunflower-seed', 'pumpkin-seed']],
+    ["goat or cow's milk", ['goat-milk', 'cow-milk']],
+  ])('distributes a shared noun: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['pumpkin and chia seed pudding', ['pumpkin', 'chia-seed']],
+    ['pumpkin and pumpkin seeds', ['pumpkin', 'pumpkin-seed']],
+  ])('does not distribute a noun between two complete foods: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['toast gf avocado', ['avocado']],
+    ['yogurt dairy free banana', ['banana']],
+    ['cheese (vegan) sandwich', []],
+  ])('applies a diet label to the preceding food if none follows: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['egg dairy free pancakes', []],
+    ['pancakes no egg milk', []],
+  ])('negates a list of groups without separators: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['no pasta lasagne', []],
+    ['cheese-free cheesy rice', ['rice']],
+  ])('negates the other aliases of a negated food: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['milk-free cheese', []],
+    ['cheese omelette no milk', ['cheese', 'egg']],
+  ])('extends milk to all dairy only before "free": %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['tofu "egg" salad', ['tofu']],
+    ['chickpea tuna', ['chickpea']],
+    ['carrot lox', ['carrot']],
+    ['walnut-sized meatballs', []],
+  ])('excludes an imitation: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ["Brie's apple puree", ['apple']],
+    ['lunch for Brie', []],
+    ['Uncle Mac stew', []],
+  ])('does not read a personal name as a food: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['egg toast avocado', ['egg', 'wheat', 'avocado']],
+    ['banana oat milk pancakes', ['banana', 'oat']],
+    ['peas rice chicken', ['pea', 'rice', 'chicken']],
+    ['pb toast', ['peanut', 'wheat']],
+    ['tuna egg free mayo', ['tuna']],
+  ])('reads a list without separators: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
     'breast milk',
     'formula milk',
     'milk (formula)',

@@ -6,7 +6,11 @@ const compoundRules = [...vocabulary.baseRules, ...vocabulary.qualifierRules];
 
 describe('matchingVocabulary', () => {
   it('references only atlas food ids', () => {
-    const foodIds = vocabulary.negatableGroups.flatMap((group) => group.foodIds);
+    const foodIds = [
+      ...vocabulary.negatableGroups.flatMap((group) => group.foodIds),
+      ...compoundRules.flatMap((rule) => rule.formFoodIds ?? []),
+      ...Object.keys(vocabulary.freeFromGroups),
+    ];
     expect(foodIds.filter((foodId) => !getFood(foodId))).toEqual([]);
   });
 
@@ -22,8 +26,9 @@ describe('matchingVocabulary', () => {
   });
 
   it('references exactly the declared phrase lists', () => {
-    const references = compoundRules
+    const references = [...compoundRules, ...vocabulary.distantBaseRules]
       .flatMap((rule) => [...rule.forms, ...rule.bases])
+      .concat(vocabulary.nonModifiers)
       .filter((phrase) => phrase.startsWith('@'));
     expect(new Set(references)).toEqual(new Set(Object.keys(vocabulary.phraseLists)));
   });

@@ -38,11 +38,16 @@ export function stemToken(token: string): string {
 }
 
 /**
- * Returns whether `stem` is the long, single word `knownStem` with one inner letter added, removed
- * or replaced, or two adjacent inner letters transposed. "Thicken" does not misspell "chicken".
+ * Returns whether `stem` is `knownStem`, a single word of at least `minLength` letters, with one
+ * inner letter added, removed or replaced, or two adjacent inner letters transposed. "Thicken" does
+ * not misspell "chicken".
  */
-export function isMisspelling(stem: string, knownStem: string): boolean {
-  if (knownStem.length < MIN_MISSPELLING_LENGTH || stem[0] !== knownStem[0]) return false;
+export function isMisspelling(
+  stem: string,
+  knownStem: string,
+  minLength = MIN_MISSPELLING_LENGTH,
+): boolean {
+  if (knownStem.length < minLength || stem[0] !== knownStem[0]) return false;
   if (stem.slice(-1) !== knownStem.slice(-1) || knownStem.includes(' ')) return false;
 
   const editIndex = [...stem].findIndex((letter, index) => letter !== knownStem[index]);
