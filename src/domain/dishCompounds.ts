@@ -29,6 +29,7 @@ const BASE_RULES = vocabulary.baseRules.map(compileRule);
 const DISTANT_BASE_RULES = vocabulary.distantBaseRules.map(compileRule);
 const QUALIFIER_RULES = vocabulary.qualifierRules.map(compileRule);
 
+const isFormModifier = createTermPredicate(vocabulary.formModifiers);
 const isNonBase = createTermPredicate(vocabulary.nonBasePhrases);
 const isSourcePhrase = createTermPredicate(vocabulary.sourcePhrases);
 const isStandaloneAlias = createTermPredicate(vocabulary.standaloneAliases);
@@ -74,10 +75,12 @@ export function findOverriddenTerms(terms: readonly Term[]): Term[] {
   return terms.filter((term, index) => {
     const previousTerm = terms[index - 1];
     const nextTerm = terms[index + 1];
+    const precedingWords = getPrecedingWords(terms, index);
+    const precedingNoun = precedingWords.filter((word) => !isFormModifier(word)).pop();
     return (
-      isCompound(BASE_RULES, previousTerm, term) ||
+      [previousTerm, precedingNoun].some((base) => isCompound(BASE_RULES, base, term)) ||
       (isSourcePhrase(nextTerm) && isCompound(BASE_RULES, terms[index + 2], term)) ||
-      getPrecedingWords(terms, index).some((base) => isCompound(DISTANT_BASE_RULES, base, term)) ||
+      precedingWords.some((base) => isCompound(DISTANT_BASE_RULES, base, term)) ||
       isCompound(QUALIFIER_RULES, term, nextTerm) ||
       (isStandaloneAlias(term) && (isWord(previousTerm) || isWord(nextTerm)))
     );

@@ -85,7 +85,7 @@ function findLabelledTerms(
   endIndex: number,
   foodIds: readonly string[],
 ): Term[] {
-  const isLabelled = ({ food }: Term) => food !== undefined && foodIds.includes(food.id);
+  const isLabelled = ({ food }: Term): boolean => food !== undefined && foodIds.includes(food.id);
   const scopedTerms = getLabelScope(terms, endIndex).filter(isLabelled);
   return scopedTerms.length > 0
     ? scopedTerms

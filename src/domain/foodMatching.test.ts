@@ -220,6 +220,8 @@ describe('matchFoods', () => {
 
   it.each([
     ['ragi methi roti', ['finger-millet']],
+    ['ragi banana kanji', ['finger-millet', 'banana']],
+    ['besan veg omelette', ['chickpea']],
     ['buckwheat banana bread', ['buckwheat', 'banana']],
   ])('applies a flour base across other words: %s', (dishName, expectedIds) => {
     expect(matchFoodIds(dishName)).toEqual(expectedIds);
@@ -298,6 +300,7 @@ describe('matchFoods', () => {
     ['tofu "egg" salad', ['tofu']],
     ['chickpea tuna', ['chickpea']],
     ['carrot lox', ['carrot']],
+    ['feta-style tofu', ['tofu']],
     ['walnut-sized meatballs', []],
   ])('excludes an imitation: %s', (dishName, expectedIds) => {
     expect(matchFoodIds(dishName)).toEqual(expectedIds);
@@ -318,6 +321,14 @@ describe('matchFoods', () => {
     ['pb toast', ['peanut', 'wheat']],
     ['tuna egg free mayo', ['tuna']],
   ])('reads a list without separators: %s', (dishName, expectedIds) => {
+    expect(matchFoodIds(dishName)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['chickpea star pasta', ['chickpea']],
+    ['coconut condensed milk', ['coconut']],
+    ['coconut greek style yogurt', ['coconut']],
+  ])('applies a base across a modifier of the form: %s', (dishName, expectedIds) => {
     expect(matchFoodIds(dishName)).toEqual(expectedIds);
   });
 
