@@ -55,13 +55,13 @@ export async function setAppState(appState: AppStateStatus): Promise<void> {
 }
 
 /** Makes the next call of a fake service method take `delayMs` longer. */
-export function delayNextCall<Result, Parameters extends unknown[]>(
-  method: jest.Mock<Promise<Result>, Parameters>,
+export function delayNextCall<Result, Args extends unknown[]>(
+  method: jest.Mock<Promise<Result>, Args>,
   delayMs: number,
 ): void {
   const implementation = method.getMockImplementation()!;
-  method.mockImplementationOnce(async (...parameters) => {
+  method.mockImplementationOnce(async (...args) => {
     await new Promise((resolve) => setTimeout(resolve, delayMs));
-    return implementation(...parameters);
+    return implementation(...args);
   });
 }

@@ -1,35 +1,35 @@
 import { screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-export type Element = ReturnType<typeof screen.getByRole>;
+export type TestElement = ReturnType<typeof screen.getByRole>;
 export type Name = string | RegExp;
 
 export const DISCLAIMER = 'Checked is a log count, not a safety claim.';
 export const CONSULT_NOTE = /^Talk to a pediatrician or allergist/;
 
 /** Returns the topmost open sheet or dialog. */
-export function queryModal(): Element | undefined {
+export function queryModal(): TestElement | undefined {
   return screen.UNSAFE_queryAllByType(Modal).at(-1);
 }
 
 /** Returns a control that the user can reach: while a sheet or dialog is open, one inside it. */
-export function getControl(role: string, name: Name): Element {
+export function getControl(role: string, name: Name): TestElement {
   return within(queryModal() ?? screen.UNSAFE_root).getByRole(role, { name });
 }
 
-export function getButton(name: Name): Element {
+export function getButton(name: Name): TestElement {
   return getControl('button', name);
 }
 
-export function queryButton(name: Name): Element | null {
+export function queryButton(name: Name): TestElement | null {
   return screen.queryByRole('button', { name });
 }
 
-export function getHeading(name: Name): Element {
+export function getHeading(name: Name): TestElement {
   return screen.getByRole('heading', { name });
 }
 
-export function getLabel({ props }: Element): string {
+export function getLabel({ props }: TestElement): string {
   return props['aria-label'] ?? props.accessibilityLabel;
 }
 

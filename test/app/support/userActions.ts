@@ -6,13 +6,13 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import { createPickedFile, type FakeServices } from '@test/fakes/fakeServices';
 
 import { advanceTime, runAndFlush } from './environment';
-import { getControl, getListedFoodNames, queryModal, type Element, type Name } from './queries';
+import { getControl, getListedFoodNames, queryModal, type TestElement, type Name } from './queries';
 
 const SHEET_ANIMATION_MS = 1000;
 const SCROLL_STEP = 800;
 
 /** With a `tapCount` above 1, every tap arrives before the app renders again. */
-export async function pressElement(element: Element, tapCount = 1): Promise<void> {
+export async function pressElement(element: TestElement, tapCount = 1): Promise<void> {
   await runAndFlush(() => {
     for (let index = 0; index < tapCount; index += 1) fireEvent.press(element);
   });
@@ -50,7 +50,7 @@ export async function pressAndroidBackKey(): Promise<void> {
 export async function openSheet(buttonName: Name): Promise<void> {
   await pressButton(buttonName);
   const layout = { x: 0, y: 0, width: 400, height: 400 };
-  const nativeViews = queryModal()!.findAll(({ type }: Element) => typeof type === 'string');
+  const nativeViews = queryModal()!.findAll(({ type }: TestElement) => typeof type === 'string');
   await runAndFlush(() => {
     for (const { props } of nativeViews) {
       props.onLayout?.({ nativeEvent: { layout } });
