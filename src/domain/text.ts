@@ -6,13 +6,12 @@ export function truncateText(text: string, maxCodePoints: number): string {
   return Array.from(text).slice(0, maxCodePoints).join('').trimEnd();
 }
 
-function isStorableCodePoint(codePoint: string): boolean {
-  return codePoint !== '\0' && !/^[\uD800-\uDFFF]$/.test(codePoint);
-}
+/** Matches a surrogate pair, which it captures, or else NUL or an unpaired surrogate. */
+const SURROGATE_OR_NUL_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 /** Trims `text` and removes NUL and unpaired surrogates, which PostgreSQL cannot store. */
 export function sanitizeText(text: string): string {
-  return Array.from(text).filter(isStorableCodePoint).join('').trim();
+  return text.replace(SURROGATE_OR_NUL_PATTERN, '$1').trim();
 }
 
 /** Like `sanitizeText`, but returns null for blank text. */

@@ -1,17 +1,14 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AddBabyPrompt } from '@/components/baby/AddBabyPrompt';
 import { StatusDisclaimer } from '@/components/food/StatusDisclaimer';
 import { ActiveFilterChips } from '@/components/progress/ActiveFilterChips';
-import { FilterSheet } from '@/components/progress/FilterSheet';
+import { FilterButton } from '@/components/progress/FilterButton';
 import { ProgressEmptyState } from '@/components/progress/ProgressEmptyState';
 import { ProgressGrid } from '@/components/progress/ProgressGrid';
 import { StatusCountTiles } from '@/components/progress/StatusCountTiles';
-import { Icon } from '@/components/ui/Icon';
-import { SlidersHorizontalIcon } from '@/components/ui/icons';
-import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { Column } from '@/components/ui/Stack';
@@ -52,7 +49,6 @@ interface ProgressBoardProps {
 
 function ProgressBoard({ baby, filters, onFiltersChange }: ProgressBoardProps): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const ageMonths = getAgeInMonths(baby.birthDate, useToday());
   const atlasProgress = useAppSelector((state) => selectAtlasProgress(state, baby.id));
   const foods = useMemo(
@@ -68,10 +64,13 @@ function ProgressBoard({ baby, filters, onFiltersChange }: ProgressBoardProps): 
           title={t('progress.title')}
           subtitle={joinDetails(baby.name, t('common.foodCount', { count: foods.length }))}
           trailing={
-            <Pill
-              label={t('progress.filters')}
-              leading={<Icon icon={SlidersHorizontalIcon} size={18} />}
-              onPress={() => setIsSheetOpen(true)}
+            <FilterButton
+              appliedFilters={filters}
+              babyName={baby.name}
+              countMatches={(draftFilters) =>
+                filterProgress(atlasProgress, draftFilters, ageMonths).length
+              }
+              onApply={onFiltersChange}
             />
           }
         />
@@ -98,21 +97,10 @@ function ProgressBoard({ baby, filters, onFiltersChange }: ProgressBoardProps): 
           />
         }
       />
-      {isSheetOpen && (
-        <FilterSheet
-          appliedFilters={filters}
-          babyName={baby.name}
-          countMatches={(draftFilters) =>
-            filterProgress(atlasProgress, draftFilters, ageMonths).length
-          }
-          onApply={onFiltersChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  listHeader: { paddingTop: SPACING.sm },
+  listHeader: { paddingTop: SPACING.xs },
 });

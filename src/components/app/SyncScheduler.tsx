@@ -16,6 +16,7 @@ function getRetryDelayMs(failureCount: number): number {
 /** Starts every refresh that the user does not request. `refreshSync` ignores them with sync off. */
 export function SyncScheduler(): null {
   const dispatch = useAppDispatch();
+  const loadStatus = useAppSelector((state) => state.session.loadStatus);
   const latestUpdatedAt = useAppSelector((state) => state.outbox.latestUpdatedAt);
   const failureCount = useAppSelector((state) => state.session.refreshFailureCount);
   const needsPush = useAppSelector(
@@ -25,7 +26,7 @@ export function SyncScheduler(): null {
       selectPendingCount(state) > 0,
   );
 
-  useEffect(() => void dispatch(refreshSync()), [dispatch]);
+  useEffect(() => void dispatch(refreshSync()), [dispatch, loadStatus]);
   useAppStateListener('active', () => void dispatch(refreshSync()));
   // Timers stop in the background, and a parent often locks the phone right after saving.
   useAppStateListener('background', () => {

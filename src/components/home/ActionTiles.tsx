@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -28,7 +28,11 @@ interface Tile {
   onPress: () => void;
 }
 
-export function ActionTiles({ isDisabled = false }: { isDisabled?: boolean }): ReactElement {
+export const ActionTiles = memo(function ActionTiles({
+  isDisabled = false,
+}: {
+  isDisabled?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -83,7 +87,7 @@ export function ActionTiles({ isDisabled = false }: { isDisabled?: boolean }): R
       ))}
     </TileGrid>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, effects }) => ({
   tile: {

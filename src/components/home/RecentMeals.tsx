@@ -38,9 +38,10 @@ export function RecentMeals({ babyId }: { babyId: string }): ReactElement {
     <>
       <SectionHeader title={t('home.recentMeals')} />
       <ListCard>
-        {meals.map((meal) => (
+        {meals.map((meal, index) => (
+          // Keyed by position, so that switching baby reuses the rows' native views.
           <MealRow
-            key={meal.key}
+            key={index}
             meal={meal}
             onOpen={() => setOpenMealKey(meal.key)}
             onRepeat={() => navigation.navigate('QuickAdd', { repeatedMeal: meal })}

@@ -16,7 +16,7 @@ import { PREFERENCES } from '@/domain/records';
 const STATUS_OPTIONS: TrialStatus[] = ['untried', 'inProgress', 'checked', 'reaction'];
 const AGE_OPTIONS: (AgeFilter | null)[] = [null, 'babyAge', ...ATLAS_AGES_MONTHS];
 
-interface FilterSheetProps {
+export interface FilterSheetProps {
   appliedFilters: ProgressFilters;
   babyName: string;
   countMatches: (filters: ProgressFilters) => number;
@@ -49,7 +49,7 @@ export function FilterSheet({
     <Sheet
       title={t('progress.filters')}
       footer={
-        <FilterButtons
+        <FilterSheetFooter
           matchCount={countMatches(filters)}
           onReset={() => setFilters(EMPTY_FILTERS)}
           onApply={() => onApply(filters)}
@@ -99,13 +99,13 @@ export function FilterSheet({
   );
 }
 
-interface FilterButtonsProps {
+interface FilterSheetFooterProps {
   matchCount: number;
   onReset: () => void;
   onApply: () => void;
 }
 
-function FilterButtons({ matchCount, onReset, onApply }: FilterButtonsProps): ReactElement {
+function FilterSheetFooter({ matchCount, onReset, onApply }: FilterSheetFooterProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useBottomSheet();
 

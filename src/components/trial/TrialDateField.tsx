@@ -25,7 +25,9 @@ function getDateOption(date: CalendarDate, today: CalendarDate): DateOption {
 export function TrialDateField(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { field, fieldState } = useController<TrialDetailsValues, 'date'>({ name: 'date' });
+  const { field, fieldState, formState } = useController<TrialDetailsValues, 'date'>({
+    name: 'date',
+  });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = field.value ?? today;
   const selectedOption = getDateOption(date, today);
@@ -37,7 +39,8 @@ export function TrialDateField(): ReactElement {
 
   function selectOption(option: DateOption): void {
     setIsPickerOpen(option === 'other' && !isPickerOpen);
-    if (option === 'today') field.onChange(null);
+    // Only a new trial follows the calendar past midnight.
+    if (option === 'today') field.onChange(formState.defaultValues?.date === null ? null : today);
     if (option === 'yesterday') field.onChange(addCalendarDays(today, -1));
   }
 

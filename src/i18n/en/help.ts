@@ -53,7 +53,7 @@ export const help = {
         },
         {
           title: 'Linking and restoring',
-          text: 'Linking a phone, or turning sync on after restoring a backup, merges both logs. A record removed on only one side comes back.',
+          text: 'Linking a phone, or turning sync on after restoring a backup, merges both logs. A record removed on only one side comes back. Restoring with sync on replaces the log on every linked phone, possible reactions included, so let each phone sync first.',
         },
         {
           title: 'If the cloud copy is missing records',

@@ -1,6 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 
 import { achievementSchema, babySchema, backupContentSchema, trialSchema } from '@/domain/records';
+import type { TrialHistory, TrialIndex } from '@/domain/trialIndex';
 
 import { outboxStateSchema } from '../outboxSlice';
 import { settingsStateSchema } from '../settingsSlice';
@@ -33,13 +35,37 @@ export function pickPersistedSlices(state: PersistedState): PersistedState {
   return Object.fromEntries(entries) as PersistedState;
 }
 
+/** Memoized on `history`, so that a write serializes only the histories that changed. */
+const serializeHistoryEntry = weakMapMemoize(
+  (key: string, history: TrialHistory): string =>
+    `${JSON.stringify(key)}:${JSON.stringify(history)}`,
+);
+
+function serializeTrialIndex(index: TrialIndex): string {
+  const entries = Object.entries(index).map(([key, history]) =>
+    serializeHistoryEntry(key, history),
+  );
+  return `{${entries.join()}}`;
+}
+
+/** Returns the JSON of `{ version, state }`. */
 export function serializeState(state: PersistedState): string {
-  return JSON.stringify({ version: PERSISTED_STATE_VERSION, state: pickPersistedSlices(state) });
+  const entries = PERSISTED_SLICE_NAMES.map((name) => {
+    const json =
+      name === 'trials' ? serializeTrialIndex(state.trials) : JSON.stringify(state[name]);
+    return `"${name}":${json}`;
+  });
+  return `{"version":${PERSISTED_STATE_VERSION},"state":{${entries.join()}}}`;
 }
 
 /** Throws if `json` is malformed, has another structure or has an unknown version. */
 export function deserializeState(json: string): PersistedState {
-  return envelopeSchema.parse(JSON.parse(json)).state;
+  const envelope: unknown = JSON.parse(json);
+  // Unlike `parse`, `validate` does not copy each record.
+  if (!z.validate(envelopeSchema, envelope)) {
+    throw new Error(`json does not match the schema of version=${PERSISTED_STATE_VERSION}`);
+  }
+  return envelope.state;
 }
 
 export function hasSameSlices(first: PersistedState, second: PersistedState | undefined): boolean {
