@@ -7,7 +7,6 @@ const config: ExpoConfig = {
   slug: 'three-spoons-preview',
   version,
   platforms: ['web'],
-  web: { favicon: '../../assets/images/brand/icon.png' },
 };
 
 export default config;

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { API_URL, PREVIEW_URL } from './environment';
+import { API_URL } from './environment';
 
 type Name = string | RegExp;
 
@@ -114,8 +114,11 @@ export async function selectTheme(page: Page, themeName: string) {
 
 /** Clears all stored data and opens the app again. */
 export async function reinstallApp(page: Page) {
-  await page.goto('about:blank');
-  const session = await page.context().newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin: PREVIEW_URL, storageTypes: 'all' });
+  // A page of the same origin on which the app is not running.
+  await page.goto('/metadata.json');
+  await page.evaluate(async () => {
+    localStorage.clear();
+    for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!);
+  });
   await openApp(page);
 }

@@ -1,8 +1,8 @@
-import { MAX_NOTES_LENGTH } from '@/domain/limits';
 import type { Meal } from '@/domain/meals';
+import type { Trial } from '@/domain/records';
 import { t } from '@/i18n';
 
-import { getLengthError, type FieldErrors } from './validation';
+import { getAddedNotesError, type FieldErrors } from './validation';
 
 export interface MealReactionValues {
   trialIds: string[];
@@ -15,9 +15,13 @@ export function getMealReactionValues(meal: Meal): MealReactionValues {
   return { trialIds: unflaggedTrials.map((trial) => trial.id), reactionNotes: '' };
 }
 
-export function validateMealReaction(values: MealReactionValues): FieldErrors<MealReactionValues> {
+export function validateMealReaction(
+  values: MealReactionValues,
+  currentTrials: readonly Trial[],
+): FieldErrors<MealReactionValues> {
+  const tickedTrials = currentTrials.filter((trial) => values.trialIds.includes(trial.id));
   return {
     trialIds: values.trialIds.length === 0 ? t('quickAdd.reactionFoodRequired') : undefined,
-    reactionNotes: getLengthError(values.reactionNotes, MAX_NOTES_LENGTH),
+    reactionNotes: getAddedNotesError(values.reactionNotes, tickedTrials),
   };
 }

@@ -10,7 +10,7 @@ import {
   validateTrialDetails,
   type TrialDetailsValues,
 } from './trialDetailsForm';
-import type { FieldErrors } from './validation';
+import { getAddedNotesError, type FieldErrors } from './validation';
 
 export interface TrialValues extends TrialDetailsValues {
   trialNumber: string;
@@ -20,6 +20,8 @@ interface TrialContext {
   baby: Baby;
   /** The trial being edited, or undefined for a new one. */
   trial: Trial | undefined;
+  /** The stored version of `trial`, which a pull may have changed. */
+  currentTrial: Trial | undefined;
   today: CalendarDate;
 }
 
@@ -47,9 +49,12 @@ function getTrialNumberError(text: string): string | undefined {
 
 export function validateTrial(
   values: TrialValues,
-  { baby, trial, today }: TrialContext,
+  { baby, trial, currentTrial, today }: TrialContext,
 ): FieldErrors<TrialValues> {
   const errors = validateTrialDetails(values, [baby], today);
+  if (values.possibleReaction && !trial?.possibleReaction && currentTrial?.possibleReaction) {
+    errors.reactionNotes = getAddedNotesError(values.reactionNotes, [currentTrial]);
+  }
   return {
     ...errors,
     // After travel to the west, a stored date can be later than today.

@@ -59,12 +59,12 @@ export function joinDetails(...details: (string | null | undefined | false)[]): 
   return details.filter(Boolean).join(' · ');
 }
 
-/** Formats an instant in the device's time zone. Without `today`, gives the full date. */
+/** Formats an instant in the device's time zone. Without `today`, always gives the date. */
 export function formatTimestamp(timestamp: Timestamp, today?: CalendarDate): string {
   const instant = new Date(timestamp);
   const calendarDate = getCalendarDate(instant);
   const date = today
     ? formatRelativeDate(calendarDate, 'short', today)
-    : formatDate(calendarDate, 'long');
+    : formatDate(calendarDate, 'short');
   return t('common.dateAndTime', { date, time: format(instant, 'p') });
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -29,6 +29,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconComponent> = {
   Settings: SettingsIcon,
 };
 
+/** VoiceOver announces tabs only inside a 'tabbar', a role that Android rejects. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -45,7 +48,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
     <>
       <View style={[styles.backdrop, { height: bottomInset + SIZE.tabBar / 2 }]} />
       <View style={[styles.bar, { bottom: bottomInset }]}>
-        <View role="tablist" style={styles.tabs}>
+        <View accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
           {state.routes.map((route, index) => {
             const name = route.name as keyof TabParamList;
             const isSelected = index === state.index;

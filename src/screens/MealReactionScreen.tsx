@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { MissingBabyNotice } from '@/components/baby/MissingBabyNotice';
 import { ConsultNote } from '@/components/food/ConsultNote';
@@ -26,7 +27,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate, joinDetails } from '@/i18n/formatters';
 import type { StackScreenProps } from '@/navigation/routes';
-import { selectBaby } from '@/store/selectors';
+import { selectBaby, selectCurrentVersion } from '@/store/selectors';
 import { addReaction } from '@/store/trialThunks';
 
 export function MealReactionScreen({ route }: StackScreenProps<'MealReaction'>): ReactElement {
@@ -40,9 +41,12 @@ function MealReactionForm({ baby, meal }: { baby: Baby; meal: Meal }): ReactElem
   const dispatch = useAppDispatch();
   const today = useToday();
   const notifySaved = useSaveNotice();
-  const { form, submitForm, commitAndExit } = useEditorForm(
-    getMealReactionValues(meal),
-    validateMealReaction,
+  const currentTrials = useAppSelector(
+    (state) => meal.trials.map((trial) => selectCurrentVersion(state, trial)),
+    shallowEqual,
+  );
+  const { form, submitForm, commitAndExit } = useEditorForm(getMealReactionValues(meal), (values) =>
+    validateMealReaction(values, currentTrials),
   );
 
   function saveReaction({ trialIds, reactionNotes }: MealReactionValues): void {

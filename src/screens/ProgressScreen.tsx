@@ -86,7 +86,7 @@ function ProgressBoard({ baby, filters, onFiltersChange }: ProgressBoardProps): 
               babyAgeMonths={ageMonths}
               onChange={onFiltersChange}
             />
-            <StatusCountTiles counts={countStatuses(foods)} />
+            {foods.length > 0 && <StatusCountTiles counts={countStatuses(foods)} />}
             <StatusDisclaimer />
           </Column>
         }

@@ -31,7 +31,7 @@ import { useToday } from '@/hooks/useToday';
 import { useTrialCreation } from '@/hooks/useTrialCreation';
 import { joinDetails } from '@/i18n/formatters';
 import type { StackScreenProps } from '@/navigation/routes';
-import { selectBaby, selectTrialHistory } from '@/store/selectors';
+import { selectBaby, selectCurrentVersion, selectTrialHistory } from '@/store/selectors';
 import { deleteTrials, updateTrial } from '@/store/trialThunks';
 
 export function TrialEditorScreen({ route }: StackScreenProps<'TrialEditor'>): ReactElement {
@@ -56,14 +56,12 @@ function TrialForm({ baby, foodId, trial }: TrialFormProps): ReactElement {
   const history = useAppSelector((state) => selectTrialHistory(state, baby.id, foodId));
   // Fixed on opening, so that the saved trial is not reported as its own duplicate on the way out.
   const [otherTrials] = useState(() => history.filter(({ id }) => id !== trial?.id));
+  const currentTrial = useAppSelector((state) => trial && selectCurrentVersion(state, trial));
   const initialValues = trial ? getTrialValues(trial) : getNewTrialValues(otherTrials.length);
   const { form, submitForm, commitAndExit } = useEditorForm(initialValues, (values) =>
-    validateTrial(values, { baby, trial, today }),
+    validateTrial(values, { baby, trial, currentTrial, today }),
   );
   const saveNewTrials = useTrialCreation(commitAndExit);
-  const hasStoredReaction = history.some(
-    ({ id, possibleReaction }) => id === trial?.id && possibleReaction,
-  );
 
   function saveTrial(values: TrialValues): void {
     const fields = parseTrial(values, today);
@@ -113,7 +111,11 @@ function TrialForm({ baby, foodId, trial }: TrialFormProps): ReactElement {
             label={t('trial.delete')}
             confirmation={{
               title: t('trial.deleteTitle'),
-              message: t(hasStoredReaction ? 'trial.deleteReactionMessage' : 'trial.deleteMessage'),
+              message: t(
+                currentTrial?.possibleReaction
+                  ? 'trial.deleteReactionMessage'
+                  : 'trial.deleteMessage',
+              ),
               confirmLabel: t('trial.deleteConfirm'),
             }}
             onConfirm={() => removeTrial(trial)}

@@ -11,7 +11,7 @@ import {
 } from '@/domain/foodStatus';
 import { getRecentMeals, type Meal } from '@/domain/meals';
 import { getReactionRecords } from '@/domain/reactions';
-import type { Achievement, Baby, RecordSet } from '@/domain/records';
+import type { Achievement, Baby, RecordSet, Trial } from '@/domain/records';
 import { countRecords, omitOrphanRecords } from '@/domain/recordSet';
 import {
   getBabyHistories,
@@ -71,6 +71,20 @@ export const selectLiveRecords = createSelector(
     achievements,
   }),
 );
+
+/**
+ * Returns the stored version of `trial`, which a pull may have replaced while an editor was open.
+ * If the pull deleted it, returns `trial`, so that saving the edit restores it.
+ */
+export function selectCurrentVersion(state: RootState, trial: Trial): Trial {
+  const hasSameId = ({ id }: Trial): boolean => id === trial.id;
+  return (
+    selectTrialHistory(state, trial.babyId, trial.foodId).find(hasSameId) ??
+    // The pull may have moved the trial to another baby.
+    selectLiveRecords(state).trials.find(hasSameId) ??
+    trial
+  );
+}
 
 /** The live records of the live babies: what the screens count and a backup holds. */
 export const selectVisibleRecords = createSelector([selectLiveRecords], omitOrphanRecords);

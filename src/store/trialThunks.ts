@@ -10,23 +10,8 @@ import {
 
 import { unlockAchievements } from './achievementThunks';
 import { createEditTimestamp, deleteRecords, saveRecords } from './recordThunks';
-import type { RootState } from './rootReducer';
-import { selectLiveRecords, selectTrialHistory } from './selectors';
+import { selectCurrentVersion, selectTrialHistory } from './selectors';
 import type { AppThunk } from './types';
-
-/**
- * Returns the stored version of `trial`, which a pull may have replaced while an editor was open.
- * If the pull deleted it, returns `trial`, so that saving the edit restores it.
- */
-function selectCurrentVersion(state: RootState, trial: Trial): Trial {
-  const hasSameId = ({ id }: Trial): boolean => id === trial.id;
-  return (
-    selectTrialHistory(state, trial.babyId, trial.foodId).find(hasSameId) ??
-    // The pull may have moved the trial to another baby.
-    selectLiveRecords(state).trials.find(hasSameId) ??
-    trial
-  );
-}
 
 function unlockTrialAchievements(changedTrials: readonly Trial[]): AppThunk {
   return (dispatch) => {

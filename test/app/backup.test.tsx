@@ -95,7 +95,7 @@ describe('the preview', () => {
 
     await pickBackupFile(services, LEO_BACKUP_TEXT);
 
-    expect(screen.getByText('Exported March 5, 2026 at 9:30 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Exported Mar 5, 2026 at 9:30 AM')).toBeOnTheScreen();
     expect(getCounts('On this phone now')).toEqual(PHONE_COUNTS);
     expect(screen.getByText('1 possible reaction is not in this file')).toBeOnTheScreen();
   });

@@ -53,6 +53,37 @@ describe('a pull while an editor is open', () => {
     expect(await readStoredTrials(services)).toMatchObject([{ reactionNotes: 'Hives\nVomited' }]);
   });
 
+  it.each([
+    [
+      'the Trial Editor',
+      'Save changes',
+      async () => {
+        await openMealTrial('Avocado');
+        await pressControl('switch', 'Possible reaction');
+      },
+    ],
+    [
+      'the meal form',
+      'Save possible reaction',
+      async () => {
+        await pressButton(/^Avocado,/);
+        await pressButton('Add a possible reaction');
+      },
+    ],
+  ])(
+    'refuses notes in %s that do not fit after the pulled notes',
+    async (_formName, saveLabel, openForm) => {
+      const services = await renderSyncedApp([MIA, TRIAL]);
+      await openForm();
+      await enterText('Reaction notes', 'x'.repeat(495));
+
+      await pullFromOtherPhone(services, [FLAGGED_TRIAL]);
+      await pressButton(saveLabel);
+
+      expect(getControl('alert', /Use 494 characters or fewer/)).toBeOnTheScreen();
+    },
+  );
+
   it('saves a reaction on a trial that the pull deleted', async () => {
     const services = await renderSyncedApp([MIA, TRIAL]);
     await openMealTrial('Avocado');

@@ -12,7 +12,7 @@ import { Column } from '@/components/ui/Stack';
 import { ACHIEVEMENT_TARGETS, type AchievementId } from '@/domain/achievements';
 import { getCalendarDate } from '@/domain/calendarDate';
 import type { Timestamp } from '@/domain/timestamp';
-import { useColumnCount } from '@/hooks/useColumnCount';
+import { useColumnCount } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/i18n/formatters';
 import { DISABLED_OPACITY, SPACING } from '@/theme/tokens';

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Column, Row } from '@/components/ui/Stack';
 import type { FoodProgress } from '@/domain/foodStatus';
+import { useLayoutClass } from '@/hooks/useLayout';
 import { formatMinAge } from '@/i18n/formatters';
 import { SPACING } from '@/theme/tokens';
 
@@ -28,6 +29,17 @@ export const AtlasRow = memo(function AtlasRow({ progress, onPress }: AtlasRowPr
     t(`food.allergenBadge.${food.allergenLevel}`),
     formatMinAge(food, 'long'),
   ];
+  const isRegularLayout = useLayoutClass() === 'regular';
+  const statusText = (
+    <AppText variant="captionStrong" color={status}>
+      {statusLabel}
+    </AppText>
+  );
+  const trialCountText = (
+    <AppText variant="caption" color="textSecondary">
+      {trialCountLabel}
+    </AppText>
+  );
 
   return (
     <PressableScale
@@ -42,19 +54,21 @@ export const AtlasRow = memo(function AtlasRow({ progress, onPress }: AtlasRowPr
           <AppText variant="bodyStrong" style={styles.leadingText}>
             {food.name}
           </AppText>
-          <AppText variant="captionStrong" color={status}>
-            {statusLabel}
-          </AppText>
+          {isRegularLayout && statusText}
         </Row>
         <Row wrap style={styles.line}>
           <AllergenBadge level={food.allergenLevel} />
           <AppText variant="caption" color="textSecondary" style={styles.leadingText}>
             {formatMinAge(food, 'short')}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {trialCountLabel}
-          </AppText>
+          {isRegularLayout && trialCountText}
         </Row>
+        {!isRegularLayout && (
+          <Row wrap style={styles.line}>
+            {statusText}
+            {trialCountText}
+          </Row>
+        )}
       </Column>
     </PressableScale>
   );

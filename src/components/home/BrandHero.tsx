@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/useTheme';
 import { BRAND_MARK_IMAGE } from '@assets/images';
 
 const MIN_HEIGHT = 112;
-const MAX_HEIGHT = 260;
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.6;
 /** The approximate height of the rest of the first-run screen, which should fit without scrolling. */
 const RESERVED_HEIGHT = 625;
 
@@ -25,8 +25,12 @@ const DECORATIONS: { foodId: string; scale: number; position: ViewStyle }[] = [
 
 export function BrandHero(): ReactElement {
   const { effects } = useTheme();
-  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const height = Math.min(Math.max(availableHeight, MIN_HEIGHT), MAX_HEIGHT);
+  const windowSize = useWindowDimensions();
+  const availableHeight = windowSize.height - RESERVED_HEIGHT;
+  const height = Math.min(
+    Math.max(availableHeight, MIN_HEIGHT),
+    windowSize.width * MAX_HEIGHT_TO_WIDTH_RATIO,
+  );
   return (
     <HeroGradient style={[styles.hero, { height }]}>
       {DECORATIONS.map(({ foodId, scale, position }) => (

@@ -11,7 +11,7 @@ import { PressableListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Row } from '@/components/ui/Stack';
 import type { Meal } from '@/domain/meals';
-import { useIsNarrowLayout } from '@/hooks/useColumnCount';
+import { useLayoutClass } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate, joinDetails } from '@/i18n/formatters';
@@ -19,6 +19,8 @@ import { selectHasReactionFood } from '@/store/selectors';
 import { CHIP_HIT_SLOP, FIXED_SHAPE_MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
 
+const IMAGE_COUNTS = { regular: 2, narrow: 1, stacked: 0 };
+const IMAGE_BORDER_WIDTH = 2;
 const IMAGE_SIZE = 40;
 const IMAGE_OFFSET = 35;
 
@@ -32,7 +34,7 @@ export function MealRow({ meal, onOpen, onRepeat }: MealRowProps): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const imageCount = useIsNarrowLayout() ? 1 : 2;
+  const imageCount = IMAGE_COUNTS[useLayoutClass()];
   const hasReactionFood = useAppSelector((state) => selectHasReactionFood(state, meal));
 
   const images = (
@@ -48,7 +50,7 @@ export function MealRow({ meal, onOpen, onRepeat }: MealRowProps): ReactElement 
   return (
     <Row>
       <PressableListRow
-        leading={images}
+        leading={imageCount > 0 && images}
         title={meal.name}
         subtitle={joinDetails(
           formatRelativeDate(meal.date, 'short', today),
@@ -88,8 +90,6 @@ export function MealRow({ meal, onOpen, onRepeat }: MealRowProps): ReactElement 
     </Row>
   );
 }
-
-const IMAGE_BORDER_WIDTH = 2;
 
 const useStyles = createStylesHook(({ colors }) => ({
   summary: { flex: 1 },

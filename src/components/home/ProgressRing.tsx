@@ -10,6 +10,8 @@ import type { StatusCounts } from '@/domain/foodStatus';
 import { useTheme } from '@/theme/useTheme';
 
 const SWEEP_DEGREES = 270;
+/** A smaller ring uses smaller text. */
+const MIN_REGULAR_SIZE = 124;
 
 export function ProgressRing({
   counts,
@@ -60,11 +62,11 @@ export function ProgressRing({
           />
         ))}
       </Svg>
-      <AppText variant="display" allowFontScaling={false}>
+      <AppText variant={size < MIN_REGULAR_SIZE ? 'title' : 'display'} allowFontScaling={false}>
         {triedCount}
       </AppText>
       <AppText
-        variant="caption"
+        variant={size < MIN_REGULAR_SIZE ? 'tab' : 'caption'}
         color="textSecondary"
         allowFontScaling={false}
         style={styles.caption}

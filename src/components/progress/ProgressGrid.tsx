@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { FOODS, type FoodCategory } from '@/domain/atlas';
 import { chunkItems, groupBy } from '@/domain/collections';
 import { isTried, type FoodProgress } from '@/domain/foodStatus';
-import { useColumnCount } from '@/hooks/useColumnCount';
+import { useColumnCount } from '@/hooks/useLayout';
 import { useOpenFood } from '@/hooks/useOpenFood';
 import { SPACING } from '@/theme/tokens';
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { getFoodStatus } from '@/domain/foodStatus';
 import type { ReactionRecord } from '@/domain/reactions';
 import { getTrialHistory } from '@/domain/trialIndex';
-import { useColumnCount } from '@/hooks/useColumnCount';
+import { useColumnCount } from '@/hooks/useLayout';
 import { useOpenFood } from '@/hooks/useOpenFood';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTrialIndex } from '@/store/selectors';

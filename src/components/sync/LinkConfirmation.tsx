@@ -5,6 +5,7 @@ import { BabySummaryList } from '@/components/baby/BabySummaryList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { IllustratedHeroCard } from '@/components/ui/HeroCard';
 import { CloudIcon, LinkIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -56,6 +57,11 @@ export function LinkConfirmation({ preview, onChangeCode }: LinkConfirmationProp
         />
       }
     >
+      <IllustratedHeroCard
+        illustration="sync"
+        title={t('link.foundTitle')}
+        subtitle={t('link.foundMessage')}
+      />
       <SectionHeader title={t('link.cloudBabies')} />
       <BabySummaryList records={preview.cloudRecords} />
       {candidates.length > 0 && <SectionHeader title={t('link.duplicateTitle')} />}

@@ -10,6 +10,7 @@ import { HeroGradient } from '@/components/ui/HeroGradient';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Column, Row } from '@/components/ui/Stack';
 import type { ThemeId } from '@/domain/themeOptions';
+import { useLayoutClass } from '@/hooks/useLayout';
 import { createTheme } from '@/theme/theme';
 import { FIXED_SHAPE_MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens';
 import { ThemeContext, useTheme } from '@/theme/useTheme';
@@ -33,7 +34,8 @@ export function ThemeCard({
   const { t } = useTranslation();
   const { id: activeThemeId, colorScheme } = useTheme();
   const theme = useMemo(() => createTheme(themeId, colorScheme), [themeId, colorScheme]);
-  const { tabBar, primary, accent, primaryMuted, surface } = theme.colors;
+  const { onPrimaryMuted, primary, accent, primaryMuted, surface } = theme.colors;
+  const imageSize = useLayoutClass() === 'regular' ? 68 : 56;
   const isSelected = themeId === activeThemeId;
   const name = t(`theme.name.${themeId}`);
 
@@ -41,13 +43,13 @@ export function ThemeCard({
     <ThemeContext value={theme}>
       <PressableScale role="radio" aria-label={name} aria-checked={isSelected} onPress={onSelect}>
         <HeroGradient style={styles.card}>
-          <FoodCircle foodId={THEME_FOOD_IDS[themeId]} size={68} color={surface} />
+          <FoodCircle foodId={THEME_FOOD_IDS[themeId]} size={imageSize} color={surface} />
           <Column fill gap="xs">
             <AppText variant="section" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
               {name}
             </AppText>
             <Row gap="xs">
-              {[tabBar, primary, accent, primaryMuted].map((color) => (
+              {[onPrimaryMuted, primary, accent, primaryMuted].map((color) => (
                 <Circle
                   key={color}
                   size={24}

@@ -62,7 +62,7 @@ export function Button({
         variant={variant === 'text' ? 'bodyStrong' : 'button'}
         color={color}
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
       >
         {label}
@@ -78,8 +78,8 @@ const useStyles = createStylesHook(({ colors, status }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 5,
     borderRadius: RADIUS.button,
   },
   primary: { backgroundColor: colors.primary },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -10,6 +10,9 @@ import { Artwork } from './Artwork';
 import { Button, type ButtonProps } from './Button';
 import { Circle } from './Circle';
 import { Column } from './Stack';
+
+const COMPACT_DISC_SIZE = 88;
+const DISC_HEIGHT_FRACTION = 0.18;
 
 interface EmptyStateProps {
   illustration: keyof typeof ILLUSTRATION_IMAGES;
@@ -28,7 +31,8 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
-  const discSize = isCompact ? 96 : 152;
+  const { height } = useWindowDimensions();
+  const discSize = isCompact ? COMPACT_DISC_SIZE : Math.round(height * DISC_HEIGHT_FRACTION);
   return (
     <Column gap={isCompact ? 'md' : 'lg'} style={[styles.state, !isCompact && styles.expanded]}>
       <Circle size={discSize} color={colors.primaryMuted}>
@@ -44,7 +48,7 @@ export function EmptyState({
           </AppText>
         )}
       </Column>
-      {action && <Button variant="secondary" {...action} />}
+      {action && <Button variant="secondary" style={styles.action} {...action} />}
     </Column>
   );
 }
@@ -52,5 +56,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   state: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.xs },
   expanded: { flexGrow: 1, paddingVertical: SPACING.xxl },
+  action: { paddingHorizontal: SPACING.xxl },
   text: { width: '100%', maxWidth: 320 },
 });

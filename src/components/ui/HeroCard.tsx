@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayoutClass } from '@/hooks/useLayout';
 import { HEADER_MAX_FONT_SCALE, SPACING } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { ILLUSTRATION_IMAGES } from '@assets/images';
@@ -9,7 +10,7 @@ import { AppText } from './AppText';
 import { Artwork } from './Artwork';
 import { Circle } from './Circle';
 import { HeroGradient } from './HeroGradient';
-import { Column } from './Stack';
+import { MediaBlock } from './MediaBlock';
 
 export const HERO_ARTWORK_SIZE = 56;
 export const HERO_DISC_SIZE = 72;
@@ -23,25 +24,30 @@ interface HeroCardProps {
 /** Names the subject of a screen, beside its picture. */
 export function HeroCard({ artwork, title, subtitle }: HeroCardProps): ReactElement {
   const { colors } = useTheme();
+  const titleVariant = useLayoutClass() === 'narrow' ? 'button' : 'section';
   return (
     <HeroGradient style={styles.card}>
-      <Circle size={HERO_DISC_SIZE} color={colors.surface}>
-        {artwork}
-      </Circle>
-      <Column fill>
-        <AppText variant="section" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+      <MediaBlock
+        gap="lg"
+        media={
+          <Circle size={HERO_DISC_SIZE} color={colors.surface}>
+            {artwork}
+          </Circle>
+        }
+      >
+        <AppText variant={titleVariant} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
           {title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
           {subtitle}
         </AppText>
-      </Column>
+      </MediaBlock>
     </HeroGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg },
+  card: { padding: SPACING.lg },
 });
 
 interface IllustratedHeroCardProps extends Omit<HeroCardProps, 'artwork'> {

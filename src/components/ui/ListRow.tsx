@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayoutClass } from '@/hooks/useLayout';
 import type { ColorToken } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
@@ -9,6 +10,9 @@ import { Icon } from './Icon';
 import { ChevronRightIcon } from './icons';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Column, Row } from './Stack';
+
+/** Keeps a long word on one line beside the row's picture. */
+const TITLE_MAX_FONT_SCALE = 1.7;
 
 interface ListRowProps {
   leading: ReactNode;
@@ -32,7 +36,11 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {leading}
       <Column fill>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText
+          variant="bodyStrong"
+          color={titleColor}
+          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -60,6 +68,7 @@ export function PressableListRow({
   onPress,
   ...rowProps
 }: PressableListRowProps): ReactElement {
+  const hasChevron = useLayoutClass() !== 'stacked';
   const label = [rowProps.title, rowProps.subtitle].filter(Boolean).join(', ');
   return (
     <PressableScale
@@ -70,7 +79,10 @@ export function PressableListRow({
       style={style}
       onPress={() => onPress()}
     >
-      <ListRow trailing={<Icon icon={ChevronRightIcon} color="textSecondary" />} {...rowProps} />
+      <ListRow
+        trailing={hasChevron && <Icon icon={ChevronRightIcon} color="textSecondary" />}
+        {...rowProps}
+      />
     </PressableScale>
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
-import { Column, Row } from './Stack';
+import { MediaBlock } from './MediaBlock';
 
 interface NoticeProps {
   icon?: IconComponent;
@@ -24,23 +24,25 @@ export function Notice({ icon, leading, title, message, footer, tone }: NoticePr
   const { status } = useTheme();
   return (
     <Card style={tone && { backgroundColor: status[tone].background }}>
-      <Row gap="md">
-        {icon ? (
-          <Icon icon={icon} size={26} color={tone ?? 'textSecondary'} strokeWidth={2} />
-        ) : (
-          leading
-        )}
-        <Column fill>
-          {title !== undefined && (
-            <AppText variant="bodyStrong" color={tone}>
-              {title}
-            </AppText>
-          )}
-          <AppText variant="secondary" color={tone ?? 'textSecondary'}>
-            {message}
+      <MediaBlock
+        gap="md"
+        media={
+          icon ? (
+            <Icon icon={icon} size={26} color={tone ?? 'textSecondary'} strokeWidth={2} />
+          ) : (
+            leading
+          )
+        }
+      >
+        {title !== undefined && (
+          <AppText variant="bodyStrong" color={tone}>
+            {title}
           </AppText>
-        </Column>
-      </Row>
+        )}
+        <AppText variant="secondary" color={tone ?? 'textSecondary'}>
+          {message}
+        </AppText>
+      </MediaBlock>
       {footer}
     </Card>
   );

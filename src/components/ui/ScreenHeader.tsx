@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { HEADER_MAX_FONT_SCALE, SIZE, SPACING } from '@/theme/tokens';
+import { FIXED_SHAPE_MAX_FONT_SCALE, HEADER_MAX_FONT_SCALE, SIZE, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -47,6 +47,9 @@ export function StackHeader({
   );
 }
 
+/** A longer title, which holds a long name, uses a smaller size. */
+const MAX_LARGE_TITLE_LENGTH = 28;
+
 interface TabHeaderProps {
   title: string;
   subtitle?: string;
@@ -57,7 +60,11 @@ export function TabHeader({ title, subtitle, trailing }: TabHeaderProps): ReactE
   return (
     <Row>
       <Column fill>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColumnCount } from '@/hooks/useColumnCount';
+import { useColumnCount } from '@/hooks/useLayout';
 import { SPACING } from '@/theme/tokens';
 
 const MIN_TILE_WIDTH = 70;

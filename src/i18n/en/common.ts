@@ -44,6 +44,7 @@ export const forms = {
   keepEditing: 'Keep editing',
   invalid: 'Not saved yet. Check the field marked in red.',
   textTooLong: 'Use {{maxLength}} characters or fewer.',
+  notesAddedElsewhere: 'A linked phone has just added notes too.',
   futureDate: 'Choose today or an earlier day.',
 } as const;
 

@@ -90,6 +90,8 @@ export const link = {
   paste: 'Paste',
   pasteFailed: 'The code couldn’t be pasted. You can type it instead.',
   continue: 'Continue',
+  foundTitle: 'Log found',
+  foundMessage: 'Check that it’s your family’s before you link.',
   cloudBabies: 'This code holds',
   duplicateTitle: 'Same child on both phones?',
   duplicateQuestion: '{{name}} on this phone, born {{date}}, is…',
