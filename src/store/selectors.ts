@@ -113,7 +113,7 @@ export const selectAtlasProgress = createSelector(
 export const selectStatusCounts = createSelector([selectAtlasProgress], countStatuses);
 
 /** Includes the histories of foods outside the atlas. */
-export const selectBabyHistories = createSelector(
+const selectBabyHistories = createSelector(
   [selectTrialIndex, selectBabyIdArgument],
   getBabyHistories,
 );

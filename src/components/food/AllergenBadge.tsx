@@ -8,8 +8,8 @@ import { useTheme } from '@/theme/useTheme';
 
 const BAR_PATHS = ['M2 10.5V7.5', 'M6 10.5V4.5', 'M10 10.5V1.5'];
 
-/** Uses bars and no color, so that a labelling level is not mistaken for a status or a risk. */
-export function AllergenBars({ level }: { level: AllergenLevel }): ReactElement {
+/** Uses bars and no color, so that a labeling level is not mistaken for a status or a risk. */
+function AllergenBars({ level }: { level: AllergenLevel }): ReactElement {
   const { colors } = useTheme();
   const filledPaths = BAR_PATHS.slice(0, ALLERGEN_LEVELS.indexOf(level) + 1);
   const stroke = level === 'high' ? colors.text : colors.textSecondary;

@@ -14,7 +14,6 @@ export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboa
 export { default as CloudIcon } from 'lucide-react-native/icons/cloud';
 export { default as CloudAlertIcon } from 'lucide-react-native/icons/cloud-alert';
 export { default as CloudCheckIcon } from 'lucide-react-native/icons/cloud-check';
-export { default as CloudOffIcon } from 'lucide-react-native/icons/cloud-off';
 export { default as CloudUploadIcon } from 'lucide-react-native/icons/cloud-upload';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';

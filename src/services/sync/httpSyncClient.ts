@@ -10,7 +10,7 @@ import type * as z from 'zod/mini';
 import { emptyResponseSchema, pullResponseSchema, pushResponseSchema } from './responseSchemas';
 import type { SyncClient, SyncFailure, SyncResult } from './syncClient';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const FAILURES_BY_STATUS: Record<number, SyncFailure> = {
   400: 'rejected',
