@@ -51,7 +51,6 @@ def test_downgrade_removes_everything_that_upgrade_created(empty_engine):
     assert (inspector.get_table_names(), inspector.get_enums()) == (["alembic_version"], [])
 
 
-def test_every_primary_key_starts_with_the_install():
-    first_columns = {table.primary_key.columns[0].name for table in db.metadata.tables.values()}
-
-    assert first_columns == {"install_hash"}
+@pytest.mark.parametrize("table_name", db.metadata.tables)
+def test_primary_key_includes_the_install(table_name):
+    assert "install_hash" in db.metadata.tables[table_name].primary_key.columns

@@ -1,4 +1,9 @@
-"""The database tables. Every primary key and index starts with the install."""
+"""The database tables.
+
+PostgreSQL estimates that an install absent from its statistics has few rows, and then prefers
+scanning all of them to looking up each id. To rule out that plan, keys start with `id`, and the
+only indexes that list an install's records are partial.
+"""
 
 import datetime as dt
 from collections.abc import Iterable
@@ -14,7 +19,6 @@ from sqlalchemy import (
     PrimaryKeyConstraint,
     SmallInteger,
     String,
-    UniqueConstraint,
     Uuid,
     text,
 )
@@ -32,6 +36,17 @@ UuidString = Annotated[str, mapped_column(Uuid(as_uuid=False))]
 
 def _create_enum_type(name: str, values: Iterable[str]) -> Enum:
     return Enum(*map(str, values), name=name)
+
+
+def _create_stored_at_index(table_name: str) -> Index:
+    """Index every row, for use only by queries that have a lower bound on `stored_at`."""
+    return Index(
+        f"uq_{table_name}_install_hash_stored_at",
+        "install_hash",
+        "stored_at",
+        unique=True,
+        postgresql_where=text("stored_at > '-infinity'"),
+    )
 
 
 class Base(DeclarativeBase):
@@ -82,8 +97,8 @@ class RecordRow(Base):
 class BabyRow(RecordRow):
     __tablename__ = "babies"
     __table_args__ = (
-        PrimaryKeyConstraint("install_hash", "id"),
-        UniqueConstraint("install_hash", "stored_at"),
+        PrimaryKeyConstraint("id", "install_hash"),
+        _create_stored_at_index(__tablename__),
         CheckConstraint("name <> ''", name="name_not_empty"),
     )
 
@@ -97,8 +112,8 @@ class BabyRow(RecordRow):
 class TrialRow(RecordRow):
     __tablename__ = "trials"
     __table_args__ = (
-        PrimaryKeyConstraint("install_hash", "id"),
-        UniqueConstraint("install_hash", "stored_at"),
+        PrimaryKeyConstraint("id", "install_hash"),
+        _create_stored_at_index(__tablename__),
         CheckConstraint("food_id <> ''", name="food_id_not_empty"),
         CheckConstraint(
             f"trial_number BETWEEN 1 AND {limits.MAX_TRIAL_NUMBER}", name="trial_number_in_range"
@@ -123,8 +138,8 @@ class TrialRow(RecordRow):
 class AchievementRow(RecordRow):
     __tablename__ = "achievements"
     __table_args__ = (
-        PrimaryKeyConstraint("install_hash", "id", "baby_id"),
-        UniqueConstraint("install_hash", "stored_at"),
+        PrimaryKeyConstraint("id", "install_hash", "baby_id"),
+        _create_stored_at_index(__tablename__),
         CheckConstraint("id <> ''", name="id_not_empty"),
     )
 
@@ -146,13 +161,13 @@ class SettingsRow(RecordRow):
 class TombstoneRow(RecordRow):
     __tablename__ = "tombstones"
     __table_args__ = (
-        PrimaryKeyConstraint("install_hash", "id", "record_type", "baby_id"),
-        UniqueConstraint("install_hash", "stored_at"),
+        PrimaryKeyConstraint("id", "install_hash", "record_type", "baby_id"),
+        _create_stored_at_index(__tablename__),
         # baby_id is part of an achievement's key only.
         Index(
             "uq_tombstones_baby_or_trial",
-            "install_hash",
             "id",
+            "install_hash",
             "record_type",
             unique=True,
             postgresql_where=text("record_type <> 'achievement'"),

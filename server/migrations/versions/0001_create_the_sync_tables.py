@@ -37,10 +37,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_achievements_install_hash")
         ),
-        sa.PrimaryKeyConstraint("install_hash", "id", "baby_id", name=op.f("pk_achievements")),
-        sa.UniqueConstraint(
-            "install_hash", "stored_at", name=op.f("uq_achievements_install_hash_stored_at")
-        ),
+        sa.PrimaryKeyConstraint("id", "install_hash", "baby_id", name=op.f("pk_achievements")),
     )
     op.create_table(
         "babies",
@@ -56,10 +53,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_babies_install_hash")
         ),
-        sa.PrimaryKeyConstraint("install_hash", "id", name=op.f("pk_babies")),
-        sa.UniqueConstraint(
-            "install_hash", "stored_at", name=op.f("uq_babies_install_hash_stored_at")
-        ),
+        sa.PrimaryKeyConstraint("id", "install_hash", name=op.f("pk_babies")),
     )
     op.create_table(
         "settings",
@@ -89,16 +83,13 @@ def upgrade() -> None:
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_tombstones_install_hash")
         ),
         sa.PrimaryKeyConstraint(
-            "install_hash", "id", "record_type", "baby_id", name=op.f("pk_tombstones")
-        ),
-        sa.UniqueConstraint(
-            "install_hash", "stored_at", name=op.f("uq_tombstones_install_hash_stored_at")
+            "id", "install_hash", "record_type", "baby_id", name=op.f("pk_tombstones")
         ),
     )
     op.create_index(
         "uq_tombstones_baby_or_trial",
         "tombstones",
-        ["install_hash", "id", "record_type"],
+        ["id", "install_hash", "record_type"],
         unique=True,
         postgresql_where=sa.text("record_type <> 'achievement'"),
     )
@@ -131,11 +122,16 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_trials_install_hash")
         ),
-        sa.PrimaryKeyConstraint("install_hash", "id", name=op.f("pk_trials")),
-        sa.UniqueConstraint(
-            "install_hash", "stored_at", name=op.f("uq_trials_install_hash_stored_at")
-        ),
+        sa.PrimaryKeyConstraint("id", "install_hash", name=op.f("pk_trials")),
     )
+    for table_name in ("achievements", "babies", "tombstones", "trials"):
+        op.create_index(
+            f"uq_{table_name}_install_hash_stored_at",
+            table_name,
+            ["install_hash", "stored_at"],
+            unique=True,
+            postgresql_where=sa.text("stored_at > '-infinity'"),
+        )
 
 
 def downgrade() -> None:

@@ -50,10 +50,14 @@ def _skip_new_tombstones_over_row_limit(
 def _cascade_baby_deletions(session: Session, install: Install, changes: list[Record]) -> None:
     """Turn each live trial and achievement whose baby has a tombstone into a tombstone.
 
-    Every earlier push did the same, so only the babies that `changes` refers to are examined.
+    Every earlier push did the same, so a baby is examined only if `changes` deletes it or holds
+    one of its live records.
     """
     baby_ids = {
-        record.baby_id for record in changes if isinstance(record, Trial | Achievement | Tombstone)
+        record.baby_id
+        for record in changes
+        if isinstance(record, Trial | Achievement)
+        or (isinstance(record, Tombstone) and record.record_type == RecordType.BABY)
     }
     deleted_ids = storage.find_deleted_baby_ids(session, install, baby_ids)
     if deleted_ids:

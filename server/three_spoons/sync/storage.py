@@ -6,10 +6,24 @@ from dataclasses import fields
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Interval, Select, bindparam, delete, func, insert, literal, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Delete,
+    Interval,
+    Select,
+    any_,
+    bindparam,
+    delete,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from three_spoons.models import (
+    EPOCH,
     AchievementRow,
     BabyRow,
     Install,
@@ -80,10 +94,10 @@ def find_deleted_baby_ids(session: Session, install: Install, baby_ids: set[str]
     """Return the members of `baby_ids` that have a tombstone."""
     query = select(TombstoneRow.id).where(
         TombstoneRow.install_hash == install.install_hash,
-        TombstoneRow.id.in_(baby_ids),
+        _match_any(TombstoneRow.__table__.c.id, "ids"),
         TombstoneRow.record_type == RecordType.BABY,
     )
-    return set(session.scalars(query))
+    return set(session.scalars(query, {"ids": list(baby_ids)}))
 
 
 def insert_records(session: Session, install: Install, records: Collection[Record]) -> None:
@@ -105,23 +119,22 @@ def insert_records(session: Session, install: Install, records: Collection[Recor
 
 
 def delete_records(session: Session, install: Install, records: Collection[StoredRecord]) -> None:
-    """Delete the rows of `records`, identified by `stored_at`, in one statement per table."""
+    """Delete the rows of `records`, in one statement per table."""
     for record_class, model in MODEL_BY_RECORD_CLASS.items():
-        timestamps = [
-            stored.stored_at for stored in records if isinstance(stored.record, record_class)
-        ]
-        if timestamps:
-            session.execute(
-                delete(model).where(
-                    model.install_hash == install.install_hash, model.stored_at.in_(timestamps)
-                )
-            )
-            adjust_counts(install, model, -len(timestamps))
+        rows = [stored for stored in records if isinstance(stored.record, record_class)]
+        if rows:
+            parameters = {
+                "install_hash": install.install_hash,
+                "ids": [row.record.key.id for row in rows],
+                "timestamps": [row.stored_at for row in rows],
+            }
+            session.connection().execute(_build_delete_statement(record_class), parameters)
+            adjust_counts(install, model, -len(rows))
 
 
 def delete_all_records(session: Session, install: Install) -> None:
     for model in MODEL_BY_RECORD_CLASS.values():
-        session.execute(delete(model).where(model.install_hash == install.install_hash))
+        session.execute(delete(model).where(_match_all_rows(model, install)))
     install.live_baby_count = install.live_trial_count = install.row_count = 0
 
 
@@ -138,7 +151,7 @@ def replace_with_tombstones(
     """
     deleted = (
         delete(model)
-        .where(model.install_hash == install.install_hash, model.baby_id.in_(baby_ids))
+        .where(_match_all_rows(model, install), model.baby_id.in_(baby_ids))
         .returning(model.install_hash, model.id, model.baby_id, model.updated_at)
         .cte()
     )
@@ -162,6 +175,20 @@ def _get_ids(keys: Iterable[RecordKey], record_type: RecordType) -> list[str]:
     return [key.id for key in keys if key.id and key.record_type == record_type]
 
 
+def _match_all_rows(model: type[RecordRow], install: Install) -> ColumnElement[bool]:
+    """Match every row of `install`. The `stored_at` bound makes the partial index usable."""
+    return (model.install_hash == install.install_hash) & (model.stored_at > EPOCH)
+
+
+def _match_any(column: ColumnElement[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Match rows whose `column` is in the list bound to `parameter_name`.
+
+    The subquery hides the list's length from the planner, which scans the table for a long list.
+    """
+    values = func.unnest(bindparam(parameter_name, type_=ARRAY(column.type)))
+    return column == any_(func.array(select(values).scalar_subquery()))
+
+
 # The queries are cached, because building one takes longer than PostgreSQL takes to run it.
 @cache
 def _build_install_query(record_class: type) -> RecordQuery:
@@ -174,14 +201,30 @@ def _build_install_query(record_class: type) -> RecordQuery:
 @cache
 def _build_ids_query(record_class: type) -> RecordQuery:
     query = _build_install_query(record_class)
-    return query.where(query.selected_columns.id.in_(bindparam("ids", expanding=True)))
+    return query.where(_match_any(query.selected_columns.id, "ids"))
 
 
 @cache
 def _build_stored_after_query(record_class: type) -> RecordQuery:
     query = _build_install_query(record_class)
     stored_at = query.selected_columns.stored_at
-    return query.where(stored_at > bindparam("since")).order_by(stored_at).limit(bindparam("limit"))
+    # Given a constant limit above its row estimate, PostgreSQL reads and sorts every row after
+    # `since`. Given a subquery, it plans for a partial result and reads in index order.
+    limit = select(bindparam("limit")).scalar_subquery()
+    return query.where(stored_at > bindparam("since")).order_by(stored_at).limit(limit)
+
+
+@cache
+def _build_delete_statement(record_class: type) -> Delete:
+    model = MODEL_BY_RECORD_CLASS[record_class]
+    statement = delete(model).where(model.install_hash == bindparam("install_hash"))
+    if record_class is Settings:
+        return statement
+    # `id` selects the index entries, and `stored_at` distinguishes rows that share an id.
+    columns = model.__table__.c
+    return statement.where(
+        _match_any(columns.id, "ids"), _match_any(columns.stored_at, "timestamps")
+    )
 
 
 def _convert_rows(record_class: type[Record], rows: Iterable[Sequence[Any]]) -> list[StoredRecord]:
