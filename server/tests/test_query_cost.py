@@ -11,6 +11,15 @@ from three_spoons import create_app, limits
 from three_spoons.database import db
 
 BATCH_SIZE = 50
+COPY_TRIALS_STATEMENT = """
+    INSERT INTO trials (id, stored_at, install_hash, baby_id, food_id, date, trial_number,
+        amount, preference, possible_reaction, created_at, updated_at, notes)
+    SELECT gen_random_uuid(), stored_at - copy_index * interval '1 hour', install_hash, baby_id,
+        food_id, date, trial_number, amount, preference, possible_reaction, created_at, updated_at,
+        repeat('a', 500)
+    FROM trials, generate_series(1, 199) AS copy_index
+    WHERE food_id = 'template'
+"""
 ROWS_READ_QUERY = (
     "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = 'trials'"
 )
@@ -18,7 +27,7 @@ ROWS_READ_QUERY = (
 
 @pytest.fixture(scope="module", params=["absent", "stale", "current"])
 def large_install(request, config):
-    """Yield a client with 5,000 trials and its engine, for each state of the planner statistics."""
+    """Yield a client with 20,000 trials and its engine, for each state of the table statistics."""
     with reserve_empty_database("_test_query_cost") as url:
         app = create_app(replace(config, database_url=url))
         migrate_database(app)
@@ -29,8 +38,8 @@ def large_install(request, config):
         if request.param == "stale":
             execute_sql(engine, "ANALYZE trials")
         client = SyncClient(app)
-        for _ in range(10):
-            client.push(trials=create_trials(500))
+        client.push(trials=create_trials(100, foodId="template"))
+        execute_sql(engine, COPY_TRIALS_STATEMENT)
         if request.param == "current":
             execute_sql(engine, "ANALYZE trials")
         yield client, engine

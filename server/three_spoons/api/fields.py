@@ -6,14 +6,14 @@ from typing import Any, Literal
 
 from marshmallow import ValidationError, fields, validate
 
-UUID_PATTERN = "^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$"
+_UUID_PATTERN = re.compile("^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$")
 _DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
 _TIMESTAMP_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d+)?(Z|[+-]\d{2}:\d{2})")
 _UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 
 def is_uuid(value: str) -> bool:
-    return re.fullmatch(UUID_PATTERN, value) is not None
+    return _UUID_PATTERN.fullmatch(value) is not None
 
 
 def _validate_uuid(value: str) -> None:
@@ -30,7 +30,9 @@ class Uuid(fields.String):
     """A UUID of any version in canonical form, so that it is returned exactly as it was sent."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(validate=_validate_uuid, metadata={"pattern": UUID_PATTERN}, **kwargs)
+        super().__init__(
+            validate=_validate_uuid, metadata={"pattern": _UUID_PATTERN.pattern}, **kwargs
+        )
 
 
 class Text(fields.String):
@@ -79,7 +81,7 @@ class Timestamp(fields.DateTime):
             timestamp = dt.datetime.fromisoformat(value).astimezone(dt.UTC)
         except (ValueError, OverflowError):
             raise ValidationError("Not a valid time in the years 0001 to 9999 UTC.") from None
-        if self.precision == "milliseconds":
+        if self.precision == "milliseconds" and timestamp.microsecond % 1000:
             return timestamp.replace(microsecond=timestamp.microsecond // 1000 * 1000)
         return timestamp
 

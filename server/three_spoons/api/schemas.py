@@ -51,6 +51,10 @@ class DeletableRecordSchema(CamelCaseSchema):
         metadata={"description": "Always false in a pull, where a deletion is a tombstone."},
     )
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """Skip the default accessor's checks for mappings and dotted paths, which slow a pull."""
+        return getattr(obj, attr, default)
+
     @post_load
     def create_record(self, data: dict[str, Any], **kwargs: Any) -> Record:
         """Reduce a deleted record to its tombstone, so that its content is never stored."""

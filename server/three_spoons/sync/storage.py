@@ -1,7 +1,8 @@
 """SQL for the record tables. Functions that write take a locked install and update its counts."""
 
 import datetime as dt
-from collections.abc import Collection, Iterable, Sequence
+import json
+from collections.abc import Collection, Iterable
 from dataclasses import fields
 from functools import cache
 from typing import Any
@@ -10,8 +11,12 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Delete,
+    Insert,
     Interval,
+    Result,
     Select,
+    String,
+    Uuid,
     any_,
     bindparam,
     delete,
@@ -104,17 +109,16 @@ def insert_records(session: Session, install: Install, records: Collection[Recor
     """Insert `records`, each with a new `stored_at`, in one statement per table."""
     for record_class, model in MODEL_BY_RECORD_CLASS.items():
         rows = [
-            {
-                **vars(record),
-                "install_hash": install.install_hash,
-                "stored_at": allocate_stored_at(install),
-            }
+            {**vars(record), "stored_at": allocate_stored_at(install)}
             for record in records
             if isinstance(record, record_class)
         ]
         if rows:
-            # Without render_nulls, the ORM starts a new statement whenever the NULL columns differ.
-            session.execute(insert(model).execution_options(render_nulls=True), rows)
+            parameters = {
+                "install_hash": install.install_hash,
+                "rows": json.dumps(rows, default=lambda value: value.isoformat()),
+            }
+            session.connection().execute(_build_insert_statement(record_class), parameters)
             adjust_counts(install, model, len(rows))
 
 
@@ -189,19 +193,24 @@ def _match_any(column: ColumnElement[Any], parameter_name: str) -> ColumnElement
     return column == any_(func.array(select(values).scalar_subquery()))
 
 
-# The queries are cached, because building one takes longer than PostgreSQL takes to run it.
+def _cast_uuid_to_text(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Avoid parsing each UUID in psycopg2 only to format it again in SQLAlchemy."""
+    return column.cast(String) if isinstance(column.type, Uuid) else column
+
+
+# The statements are cached, because building one takes longer than PostgreSQL takes to run it.
 @cache
 def _build_install_query(record_class: type) -> RecordQuery:
     """Select `stored_at` and then the fields of `record_class`, for the bound `install_hash`."""
     table = MODEL_BY_RECORD_CLASS[record_class].__table__
-    columns = [table.c[field.name] for field in fields(record_class)]
+    columns = [_cast_uuid_to_text(table.c[field.name]) for field in fields(record_class)]
     return select(table.c.stored_at, *columns).filter_by(install_hash=bindparam("install_hash"))
 
 
 @cache
 def _build_ids_query(record_class: type) -> RecordQuery:
-    query = _build_install_query(record_class)
-    return query.where(_match_any(query.selected_columns.id, "ids"))
+    table = MODEL_BY_RECORD_CLASS[record_class].__table__
+    return _build_install_query(record_class).where(_match_any(table.c.id, "ids"))
 
 
 @cache
@@ -212,6 +221,16 @@ def _build_stored_after_query(record_class: type) -> RecordQuery:
     # `since`. Given a subquery, it plans for a partial result and reads in index order.
     limit = select(bindparam("limit")).scalar_subquery()
     return query.where(stored_at > bindparam("since")).order_by(stored_at).limit(limit)
+
+
+@cache
+def _build_insert_statement(record_class: type) -> Insert:
+    """Insert from the JSON array bound to `rows`, which is faster than binding each value."""
+    model = MODEL_BY_RECORD_CLASS[record_class]
+    columns = [column for column in model.__table__.c if column.name != "install_hash"]
+    rows = func.json_to_recordset(bindparam("rows")).table_valued(*columns)
+    source = select(bindparam("install_hash"), rows.render_derived(with_types=True))
+    return insert(model).from_select(["install_hash", *rows.c.keys()], source)
 
 
 @cache
@@ -227,9 +246,9 @@ def _build_delete_statement(record_class: type) -> Delete:
     )
 
 
-def _convert_rows(record_class: type[Record], rows: Iterable[Sequence[Any]]) -> list[StoredRecord]:
+def _convert_rows(record_class: type[Record], rows: Result[*tuple[Any, ...]]) -> list[StoredRecord]:
     field_names = [field.name for field in fields(record_class)]
     return [
         StoredRecord(record_class(**dict(zip(field_names, values, strict=True))), stored_at)
-        for stored_at, *values in rows
+        for stored_at, *values in rows.all()
     ]
