@@ -24,7 +24,7 @@ def get_record_ids(bodies):
     return sorted(record["id"] for body in bodies for record in body["babies"] + body["trials"])
 
 
-def test_concurrent_pushes_beside_a_pulling_client_lose_no_record(client, executor):
+def test_pulls_during_concurrent_pushes_return_each_record_once(client, executor):
     pushes = [
         {"babies": [create_baby(id=str(uuid4()))], "trials": create_trials(trial_count)}
         for trial_count in [1, 40] * 24

@@ -5,10 +5,12 @@ from three_spoons.config import ConfigError, read_config
 ENVIRONMENT = {"DATABASE_URL": "postgresql:///example"}
 
 
-def test_defaults_limit_the_rate_and_trust_no_proxy():
-    config = read_config(ENVIRONMENT)
+def test_rate_limit_defaults_to_600_per_minute():
+    assert read_config(ENVIRONMENT).rate_limit == "600/minute"
 
-    assert (config.rate_limit, config.trusted_proxy_count) == ("600/minute", 0)
+
+def test_trusted_proxy_count_defaults_to_zero():
+    assert read_config(ENVIRONMENT).trusted_proxy_count == 0
 
 
 def test_database_url_is_required():

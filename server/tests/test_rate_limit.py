@@ -14,7 +14,7 @@ def test_limit_is_shared_by_all_sync_routes(create_configured_client):
     assert int(response.headers["Retry-After"]) > 0
 
 
-def test_unauthenticated_requests_count(create_configured_client):
+def test_unauthenticated_requests_count_towards_the_limit(create_configured_client):
     client = create_configured_client(rate_limit="1/hour")
 
     assert get_pull_status(client, headers={"X-Install-Id": ""}) == 401

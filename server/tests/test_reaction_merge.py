@@ -10,12 +10,12 @@ REACTION = {
     "reactionNotes": "Hives",
     "reactionUpdatedAt": create_timestamp(1),
 }
-FLAGGED = edit_record(TRIAL, 1, **REACTION)
-CLEARED = edit_record(TRIAL, 2, reactionUpdatedAt=create_timestamp(2))
+FLAGGED_TRIAL = edit_record(TRIAL, 1, **REACTION)
+CLEARED_TRIAL = edit_record(TRIAL, 2, reactionUpdatedAt=create_timestamp(2))
 STALE_EDIT = edit_record(TRIAL, 3, amount="large")
 
 
-@pytest.mark.parametrize("versions", list(permutations([FLAGGED, STALE_EDIT])))
+@pytest.mark.parametrize("versions", list(permutations([FLAGGED_TRIAL, STALE_EDIT])))
 def test_stale_edit_keeps_the_reaction_in_either_order(client, versions):
     for version in versions:
         client.push(trials=[version])
@@ -24,12 +24,12 @@ def test_stale_edit_keeps_the_reaction_in_either_order(client, versions):
 
 
 def test_stale_edit_in_the_same_push_keeps_the_reaction(client):
-    client.push(trials=[FLAGGED, STALE_EDIT])
+    client.push(trials=[FLAGGED_TRIAL, STALE_EDIT])
 
     assert client.pull()["trials"] == [{**STALE_EDIT, **REACTION}]
 
 
-@pytest.mark.parametrize("versions", list(permutations([FLAGGED, CLEARED, STALE_EDIT])))
+@pytest.mark.parametrize("versions", list(permutations([FLAGGED_TRIAL, CLEARED_TRIAL, STALE_EDIT])))
 def test_newest_reaction_change_wins_in_any_order(client, versions):
     for version in versions:
         client.push(trials=[version])
@@ -41,7 +41,7 @@ def test_reaction_from_an_older_version_reaches_an_existing_cursor(client):
     client.push(trials=[STALE_EDIT])
     cursor = client.pull()["cursor"]
 
-    client.push(trials=[FLAGGED])
+    client.push(trials=[FLAGGED_TRIAL])
 
     assert client.pull(cursor)["trials"] == [{**STALE_EDIT, **REACTION}]
 
@@ -49,9 +49,9 @@ def test_reaction_from_an_older_version_reaches_an_existing_cursor(client):
 def test_reaction_is_merged_when_updated_at_ties(client):
     client.push(trials=[edit_record(TRIAL, 1, amount="large")])
 
-    client.push(trials=[FLAGGED])
+    client.push(trials=[FLAGGED_TRIAL])
 
-    assert client.pull()["trials"] == [{**FLAGGED, "amount": "large"}]
+    assert client.pull()["trials"] == [{**FLAGGED_TRIAL, "amount": "large"}]
 
 
 @pytest.mark.parametrize("reaction_updated_at", [None, create_timestamp(1)])
@@ -69,13 +69,13 @@ def test_newer_reaction_does_not_restore_a_deleted_trial(client):
     client.push(trials=[edit_record(TRIAL, 2, deleted=True)])
     expected = client.pull()
 
-    client.push(trials=[{**FLAGGED, "reactionUpdatedAt": create_timestamp(3)}])
+    client.push(trials=[{**FLAGGED_TRIAL, "reactionUpdatedAt": create_timestamp(3)}])
 
     assert client.pull() == expected
 
 
 def test_newer_deletion_removes_a_flagged_trial(client):
-    client.push(trials=[FLAGGED])
+    client.push(trials=[FLAGGED_TRIAL])
 
     client.push(trials=[edit_record(TRIAL, 2, deleted=True)])
 
@@ -83,9 +83,9 @@ def test_newer_deletion_removes_a_flagged_trial(client):
 
 
 def test_older_deletion_does_not_change_the_reaction(client):
-    expected = edit_record(FLAGGED, 3)
+    expected = edit_record(FLAGGED_TRIAL, 3)
     client.push(trials=[expected])
 
-    client.push(trials=[{**CLEARED, "deleted": True}])
+    client.push(trials=[{**CLEARED_TRIAL, "deleted": True}])
 
     assert client.pull()["trials"] == [expected]

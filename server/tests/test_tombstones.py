@@ -153,7 +153,7 @@ def test_stale_baby_deletion_does_not_cascade(client):
     assert client.pull()["trials"] == [trial]
 
 
-def test_baby_edited_after_its_deletion_returns_without_trials(client):
+def test_baby_edited_after_its_deletion_is_restored_without_trials(client):
     edited_baby = edit_record(create_baby(), 6)
     client.push(babies=[DELETED_BABY], trials=[create_trial()])
 

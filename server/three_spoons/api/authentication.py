@@ -11,7 +11,7 @@ from three_spoons.api.openapi import INSTALL_ID_HEADER
 
 
 def authenticate_install() -> None:
-    """Set `g.install_hash` to the SHA-256 of the install id. The id itself goes no further."""
+    """Set `g.install_hash` to the SHA-256 of the install id. The id itself is not retained."""
     # Flask answers OPTIONS without calling a view, and a CORS preflight has no custom headers.
     if request.method == "OPTIONS":
         return

@@ -25,8 +25,8 @@ blueprint.before_request(authenticate_install)
 
 
 @blueprint.after_request
-def forbid_caching(response: Response) -> Response:
-    """All installs request the same URLs, so a cache could serve one the records of another."""
+def disable_caching(response: Response) -> Response:
+    """All installs request the same URLs, so a cache could return another install's records."""
     response.cache_control.no_store = True
     return response
 

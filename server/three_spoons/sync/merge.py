@@ -20,21 +20,21 @@ def merge_versions(stored: Record, pushed: Record) -> Record:
 
     Between two live trials, the reaction fields are resolved separately.
     """
-    winner, loser = (pushed, stored) if pushed.updated_at > stored.updated_at else (stored, pushed)
-    if isinstance(winner, Trial) and isinstance(loser, Trial):
-        return _keep_newest_reaction(winner, loser)
-    return winner
+    newer, older = (pushed, stored) if pushed.updated_at > stored.updated_at else (stored, pushed)
+    if isinstance(newer, Trial) and isinstance(older, Trial):
+        return _keep_newest_reaction(newer, older)
+    return newer
 
 
-def _keep_newest_reaction(winner: Trial, loser: Trial) -> Trial:
+def _keep_newest_reaction(newer: Trial, older: Trial) -> Trial:
     """Prevent an edit made from a stale copy of a trial from erasing its reaction."""
-    if not _has_newer_reaction(loser, winner):
-        return winner
+    if not _has_newer_reaction(older, newer):
+        return newer
     return replace(
-        winner,
-        possible_reaction=loser.possible_reaction,
-        reaction_notes=loser.reaction_notes,
-        reaction_updated_at=loser.reaction_updated_at,
+        newer,
+        possible_reaction=older.possible_reaction,
+        reaction_notes=older.reaction_notes,
+        reaction_updated_at=older.reaction_updated_at,
     )
 
 

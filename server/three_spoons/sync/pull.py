@@ -36,12 +36,12 @@ def read_page(session: Session, install_hash: bytes, since: dt.datetime) -> Page
         if install.last_stored_at <= since:
             return _build_page([], since)
         # The extra record shows whether another page follows.
-        found = storage.find_stored_after(session, install, since, limits.MAX_PAGE_RECORDS + 1)
-    return _build_page(found, since)
+        candidates = storage.find_stored_after(session, install, since, limits.MAX_PAGE_RECORDS + 1)
+    return _build_page(candidates, since)
 
 
-def _build_page(found: list[StoredRecord], since: dt.datetime) -> Page:
-    included = found[: limits.MAX_PAGE_RECORDS]
+def _build_page(candidates: list[StoredRecord], since: dt.datetime) -> Page:
+    included = candidates[: limits.MAX_PAGE_RECORDS]
     records = [stored.record for stored in included]
     return Page(
         babies=[record for record in records if isinstance(record, Baby)],
@@ -50,5 +50,5 @@ def _build_page(found: list[StoredRecord], since: dt.datetime) -> Page:
         settings=next((record for record in records if isinstance(record, Settings)), None),
         tombstones=[record for record in records if isinstance(record, Tombstone)],
         cursor=included[-1].stored_at if included else since,
-        has_more=len(found) > len(included),
+        has_more=len(candidates) > len(included),
     )
