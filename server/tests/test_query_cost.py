@@ -126,3 +126,10 @@ def test_statement_count_is_the_same_for_500_trials_as_for_3(app, engine):
 
     assert min(expected) > 0
     assert count_for_insert_update_and_delete(500) == expected
+
+
+def test_every_key_and_index_starts_with_the_install():
+    tables = db.metadata.tables.values()
+    keys = [key for table in tables for key in (table.primary_key, *table.indexes)]
+
+    assert {key.columns[0].name for key in keys} == {"install_hash"}

@@ -1,9 +1,4 @@
-"""The database tables.
-
-PostgreSQL estimates that an install absent from its statistics has few rows, and then prefers
-scanning all of them to looking up each id. To rule out that plan, keys start with `id`, and the
-only indexes that list an install's records are partial.
-"""
+"""The database tables. Every key and index starts with the install."""
 
 import datetime as dt
 from collections.abc import Iterable
@@ -39,7 +34,7 @@ def _create_enum_type(name: str, values: Iterable[str]) -> Enum:
 
 
 def _create_stored_at_index(table_name: str) -> Index:
-    """Index every row, for use only by queries that have a lower bound on `stored_at`."""
+    """Index every row. The condition keeps the planner from using it for a lookup by id."""
     return Index(
         f"uq_{table_name}_install_hash_stored_at",
         "install_hash",
@@ -97,7 +92,7 @@ class RecordRow(Base):
 class BabyRow(RecordRow):
     __tablename__ = "babies"
     __table_args__ = (
-        PrimaryKeyConstraint("id", "install_hash"),
+        PrimaryKeyConstraint("install_hash", "id"),
         _create_stored_at_index(__tablename__),
         CheckConstraint("name <> ''", name="name_not_empty"),
     )
@@ -112,7 +107,7 @@ class BabyRow(RecordRow):
 class TrialRow(RecordRow):
     __tablename__ = "trials"
     __table_args__ = (
-        PrimaryKeyConstraint("id", "install_hash"),
+        PrimaryKeyConstraint("install_hash", "id"),
         _create_stored_at_index(__tablename__),
         CheckConstraint("food_id <> ''", name="food_id_not_empty"),
         CheckConstraint(
@@ -138,7 +133,7 @@ class TrialRow(RecordRow):
 class AchievementRow(RecordRow):
     __tablename__ = "achievements"
     __table_args__ = (
-        PrimaryKeyConstraint("id", "install_hash", "baby_id"),
+        PrimaryKeyConstraint("install_hash", "id", "baby_id"),
         _create_stored_at_index(__tablename__),
         CheckConstraint("id <> ''", name="id_not_empty"),
     )
@@ -161,13 +156,13 @@ class SettingsRow(RecordRow):
 class TombstoneRow(RecordRow):
     __tablename__ = "tombstones"
     __table_args__ = (
-        PrimaryKeyConstraint("id", "install_hash", "record_type", "baby_id"),
+        PrimaryKeyConstraint("install_hash", "id", "record_type", "baby_id"),
         _create_stored_at_index(__tablename__),
         # baby_id is part of an achievement's key only.
         Index(
             "uq_tombstones_baby_or_trial",
-            "id",
             "install_hash",
+            "id",
             "record_type",
             unique=True,
             postgresql_where=text("record_type <> 'achievement'"),

@@ -37,7 +37,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_achievements_install_hash")
         ),
-        sa.PrimaryKeyConstraint("id", "install_hash", "baby_id", name=op.f("pk_achievements")),
+        sa.PrimaryKeyConstraint("install_hash", "id", "baby_id", name=op.f("pk_achievements")),
     )
     op.create_table(
         "babies",
@@ -53,7 +53,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_babies_install_hash")
         ),
-        sa.PrimaryKeyConstraint("id", "install_hash", name=op.f("pk_babies")),
+        sa.PrimaryKeyConstraint("install_hash", "id", name=op.f("pk_babies")),
     )
     op.create_table(
         "settings",
@@ -83,13 +83,13 @@ def upgrade() -> None:
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_tombstones_install_hash")
         ),
         sa.PrimaryKeyConstraint(
-            "id", "install_hash", "record_type", "baby_id", name=op.f("pk_tombstones")
+            "install_hash", "id", "record_type", "baby_id", name=op.f("pk_tombstones")
         ),
     )
     op.create_index(
         "uq_tombstones_baby_or_trial",
         "tombstones",
-        ["id", "install_hash", "record_type"],
+        ["install_hash", "id", "record_type"],
         unique=True,
         postgresql_where=sa.text("record_type <> 'achievement'"),
     )
@@ -122,7 +122,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["install_hash"], ["installs.install_hash"], name=op.f("fk_trials_install_hash")
         ),
-        sa.PrimaryKeyConstraint("id", "install_hash", name=op.f("pk_trials")),
+        sa.PrimaryKeyConstraint("install_hash", "id", name=op.f("pk_trials")),
     )
     for table_name in ("achievements", "babies", "tombstones", "trials"):
         op.create_index(

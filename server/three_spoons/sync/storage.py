@@ -1,24 +1,15 @@
-"""SQL for the record tables. Functions that write take a locked install and update its counts."""
+"""Reads and writes of the record tables. A write takes a locked install and updates its counts."""
 
 import datetime as dt
 import json
 from collections.abc import Collection, Iterable
 from dataclasses import fields
-from functools import cache
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Delete,
-    Insert,
     Interval,
     Result,
-    Select,
-    String,
-    Uuid,
-    any_,
-    bindparam,
     delete,
     func,
     insert,
@@ -30,10 +21,8 @@ from sqlalchemy.orm import Session
 from three_spoons.models import (
     EPOCH,
     AchievementRow,
-    BabyRow,
     Install,
     RecordRow,
-    SettingsRow,
     TombstoneRow,
     TrialRow,
 )
@@ -48,17 +37,8 @@ from three_spoons.records import (
     Tombstone,
     Trial,
 )
+from three_spoons.sync import statements
 from three_spoons.sync.installs import STORED_AT_STEP, adjust_counts, allocate_stored_at
-
-RecordQuery = Select[*tuple[Any, ...]]
-
-MODEL_BY_RECORD_CLASS: dict[type, type[RecordRow]] = {
-    Baby: BabyRow,
-    Trial: TrialRow,
-    Achievement: AchievementRow,
-    Settings: SettingsRow,
-    Tombstone: TombstoneRow,
-}
 
 
 def find_by_keys(
@@ -74,10 +54,12 @@ def find_by_keys(
         (Tombstone, [key.id for key in keys if key.id]),
     ):
         if ids:
-            rows = session.execute(_build_ids_query(record_class), {**parameters, "ids": ids})
+            rows = session.execute(
+                statements.build_ids_query(record_class), {**parameters, "ids": ids}
+            )
             candidates += _convert_rows(record_class, rows)
     if RecordKey(RecordType.SETTINGS) in keys:
-        rows = session.execute(_build_install_query(Settings), parameters)
+        rows = session.execute(statements.build_install_query(Settings), parameters)
         candidates += _convert_rows(Settings, rows)
     # An id is not a whole key: it also matches the same achievement of another baby.
     return {stored.record.key: stored for stored in candidates if stored.record.key in keys}
@@ -89,8 +71,8 @@ def find_stored_after(
     """Return the first `limit` records of any type after `since`, in `stored_at` order."""
     candidates: list[StoredRecord] = []
     parameters = {"install_hash": install.install_hash, "since": since, "limit": limit}
-    for record_class in MODEL_BY_RECORD_CLASS:
-        rows = session.execute(_build_stored_after_query(record_class), parameters)
+    for record_class in statements.MODEL_BY_RECORD_CLASS:
+        rows = session.execute(statements.build_stored_after_query(record_class), parameters)
         candidates += _convert_rows(record_class, rows)
     return sorted(candidates, key=lambda stored: stored.stored_at)[:limit]
 
@@ -98,16 +80,18 @@ def find_stored_after(
 def find_deleted_baby_ids(session: Session, install: Install, baby_ids: set[str]) -> set[str]:
     """Return the members of `baby_ids` that have a tombstone."""
     query = select(TombstoneRow.id).where(
-        TombstoneRow.install_hash == install.install_hash,
-        _match_any(TombstoneRow.__table__.c.id, "ids"),
+        statements.match_install(TombstoneRow),
+        statements.match_any(TombstoneRow.__table__.c.id, "ids"),
         TombstoneRow.record_type == RecordType.BABY,
     )
-    return set(session.scalars(query, {"ids": list(baby_ids)}))
+    return set(
+        session.scalars(query, {"install_hash": install.install_hash, "ids": list(baby_ids)})
+    )
 
 
 def insert_records(session: Session, install: Install, records: Collection[Record]) -> None:
     """Insert `records`, each with a new `stored_at`, in one statement per table."""
-    for record_class, model in MODEL_BY_RECORD_CLASS.items():
+    for record_class, model in statements.MODEL_BY_RECORD_CLASS.items():
         rows = [
             {**vars(record), "stored_at": allocate_stored_at(install)}
             for record in records
@@ -118,13 +102,15 @@ def insert_records(session: Session, install: Install, records: Collection[Recor
                 "install_hash": install.install_hash,
                 "rows": json.dumps(rows, default=lambda value: value.isoformat()),
             }
-            session.connection().execute(_build_insert_statement(record_class), parameters)
+            session.connection().execute(
+                statements.build_insert_statement(record_class), parameters
+            )
             adjust_counts(install, model, len(rows))
 
 
 def delete_records(session: Session, install: Install, records: Collection[StoredRecord]) -> None:
     """Delete the rows of `records`, in one statement per table."""
-    for record_class, model in MODEL_BY_RECORD_CLASS.items():
+    for record_class, model in statements.MODEL_BY_RECORD_CLASS.items():
         rows = [stored for stored in records if isinstance(stored.record, record_class)]
         if rows:
             parameters = {
@@ -132,12 +118,14 @@ def delete_records(session: Session, install: Install, records: Collection[Store
                 "ids": [row.record.key.id for row in rows],
                 "timestamps": [row.stored_at for row in rows],
             }
-            session.connection().execute(_build_delete_statement(record_class), parameters)
+            session.connection().execute(
+                statements.build_delete_statement(record_class), parameters
+            )
             adjust_counts(install, model, -len(rows))
 
 
 def delete_all_records(session: Session, install: Install) -> None:
-    for model in MODEL_BY_RECORD_CLASS.values():
+    for model in statements.MODEL_BY_RECORD_CLASS.values():
         session.execute(delete(model).where(_match_all_rows(model, install)))
     install.live_baby_count = install.live_trial_count = install.row_count = 0
 
@@ -182,68 +170,6 @@ def _get_ids(keys: Iterable[RecordKey], record_type: RecordType) -> list[str]:
 def _match_all_rows(model: type[RecordRow], install: Install) -> ColumnElement[bool]:
     """Match every row of `install`. The `stored_at` bound makes the partial index usable."""
     return (model.install_hash == install.install_hash) & (model.stored_at > EPOCH)
-
-
-def _match_any(column: ColumnElement[Any], parameter_name: str) -> ColumnElement[bool]:
-    """Match rows whose `column` is in the list bound to `parameter_name`.
-
-    The subquery hides the list's length from the planner, which scans the table for a long list.
-    """
-    values = func.unnest(bindparam(parameter_name, type_=ARRAY(column.type)))
-    return column == any_(func.array(select(values).scalar_subquery()))
-
-
-def _cast_uuid_to_text(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    """Avoid parsing each UUID in psycopg2 only to format it again in SQLAlchemy."""
-    return column.cast(String) if isinstance(column.type, Uuid) else column
-
-
-# The statements are cached, because building one takes longer than PostgreSQL takes to run it.
-@cache
-def _build_install_query(record_class: type) -> RecordQuery:
-    """Select `stored_at` and then the fields of `record_class`, for the bound `install_hash`."""
-    table = MODEL_BY_RECORD_CLASS[record_class].__table__
-    columns = [_cast_uuid_to_text(table.c[field.name]) for field in fields(record_class)]
-    return select(table.c.stored_at, *columns).filter_by(install_hash=bindparam("install_hash"))
-
-
-@cache
-def _build_ids_query(record_class: type) -> RecordQuery:
-    table = MODEL_BY_RECORD_CLASS[record_class].__table__
-    return _build_install_query(record_class).where(_match_any(table.c.id, "ids"))
-
-
-@cache
-def _build_stored_after_query(record_class: type) -> RecordQuery:
-    query = _build_install_query(record_class)
-    stored_at = query.selected_columns.stored_at
-    # Given a constant limit above its row estimate, PostgreSQL reads and sorts every row after
-    # `since`. Given a subquery, it plans for a partial result and reads in index order.
-    limit = select(bindparam("limit")).scalar_subquery()
-    return query.where(stored_at > bindparam("since")).order_by(stored_at).limit(limit)
-
-
-@cache
-def _build_insert_statement(record_class: type) -> Insert:
-    """Insert from the JSON array bound to `rows`, which is faster than binding each value."""
-    model = MODEL_BY_RECORD_CLASS[record_class]
-    columns = [column for column in model.__table__.c if column.name != "install_hash"]
-    rows = func.json_to_recordset(bindparam("rows")).table_valued(*columns)
-    source = select(bindparam("install_hash"), rows.render_derived(with_types=True))
-    return insert(model).from_select(["install_hash", *rows.c.keys()], source)
-
-
-@cache
-def _build_delete_statement(record_class: type) -> Delete:
-    model = MODEL_BY_RECORD_CLASS[record_class]
-    statement = delete(model).where(model.install_hash == bindparam("install_hash"))
-    if record_class is Settings:
-        return statement
-    # `id` selects the index entries, and `stored_at` distinguishes rows that share an id.
-    columns = model.__table__.c
-    return statement.where(
-        _match_any(columns.id, "ids"), _match_any(columns.stored_at, "timestamps")
-    )
 
 
 def _convert_rows(record_class: type[Record], rows: Result[*tuple[Any, ...]]) -> list[StoredRecord]:
