@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { API_URL } from './environment';
 
@@ -92,11 +92,11 @@ export async function downloadText(page: Page, buttonName: string) {
 }
 
 export async function pickFile(page: Page, text: string, buttonName = 'Restore a backup') {
+  const filePath = test.info().outputPath('backup.txt');
+  await writeFile(filePath, text);
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'backup.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+  await (await fileChooser).setFiles(filePath);
 }
 
 export async function restoreBackup(page: Page, json: string) {

@@ -10,6 +10,7 @@ import {
 } from './limits';
 import { AMOUNTS, PREFERENCES } from './records';
 import { countCodePoints, sanitizeOptionalText, sanitizeText } from './text';
+import { normalizeTimestamp } from './timestamp';
 
 // Schemas for the records of a backup file or a pull. They check every format and limit that the
 // server checks, and normalize ids, text and timestamps to the form that the store uses.
@@ -17,16 +18,13 @@ import { countCodePoints, sanitizeOptionalText, sanitizeText } from './text';
 export const uuidSchema = z.guid().check(z.toLowerCase());
 
 /** The server's date types start at year 1. */
-const isAfterYearZero = z.refine<string>((value) => value >= '0001');
+const isAfterYearZero = z.regex(/^(?!0000)\d{4}-/);
 
 const calendarDateSchema = z.iso.date().check(isAfterYearZero);
 
-export const timestampSchema = z
-  .pipe(
-    z.iso.datetime({ offset: true }),
-    z.transform((value) => new Date(value).toISOString()),
-  )
-  .check(isAfterYearZero);
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .check(z.overwrite(normalizeTimestamp), isAfterYearZero);
 
 /** Reads an absent field as null. */
 export function createOptionalSchema<Value>(

@@ -1,5 +1,5 @@
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, '_').length;
 }
 
 export function truncateText(text: string, maxCodePoints: number): string {

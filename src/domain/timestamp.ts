@@ -14,3 +14,8 @@ export function getNextTimestamp(now: Date, latestUpdatedAt: Timestamp): Timesta
 export function getLatestTimestamp(timestamps: readonly Timestamp[]): Timestamp {
   return timestamps.reduce((latest, next) => (next > latest ? next : latest), EPOCH_TIMESTAMP);
 }
+
+/** Converts a valid ISO 8601 instant. One that is already a `Timestamp` is not parsed. */
+export function normalizeTimestamp(isoInstant: string): Timestamp {
+  return /\.\d{3}Z$/.test(isoInstant) ? isoInstant : new Date(isoInstant).toISOString();
+}

@@ -19,5 +19,5 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components. Components call `useTranslation`. */
+/** For code outside components, and for list items, where `useTranslation` slows each mount. */
 export const t = i18n.t;

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTrialRecord } from '@test/recordBuilders';
 
+import { waitForThrottledWrite } from './support/environment';
 import { createReactionTrial, createTrialHistory, LEO, MIA } from './support/fixtures';
 import { renderSyncedApp } from './support/linkedPhones';
 import { getButton, getHeading, queryButton } from './support/queries';
@@ -103,6 +104,7 @@ it('keeps the selected baby after a restart', async () => {
   const services = await renderApp([MIA, LEO]);
   await pressControl('radio', 'Leo');
 
+  await waitForThrottledWrite();
   await restartApp(services);
 
   expect(getHeading('Leo’s first foods')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { createTrialRecord } from '@test/recordBuilders';
 
-import { advanceTime } from './support/environment';
+import { advanceTime, waitForThrottledWrite } from './support/environment';
 import { LEO, MIA } from './support/fixtures';
 import { getCloudRecords, pullFromOtherPhone, renderSyncedApp } from './support/linkedPhones';
 import { getButton, getControl, getHeading } from './support/queries';
@@ -136,6 +136,7 @@ describe('a pull that deletes the baby', () => {
     await pressButton('Back to Home');
 
     expect(getButton('Quick Add')).toBeDisabled();
+    await waitForThrottledWrite();
     expect(await readStoredTrials(services)).toEqual([]);
   });
 

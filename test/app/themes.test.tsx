@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { PALETTES } from '@/theme/palettes';
 import { TODAY, type FakeServices } from '@test/fakes/fakeServices';
 
-import { advanceTime, delayNextCall } from './support/environment';
+import { advanceTime, delayNextCall, waitForThrottledWrite } from './support/environment';
 import { getControl } from './support/queries';
 import { renderApp, restartApp } from './support/renderApp';
 import { openSettingsRow, pressButton, pressControl } from './support/userActions';
@@ -91,6 +91,7 @@ it('applies the theme to the keyboard, the cursor and the date picker', async ()
 
 it('renders nothing during a slow load after a restart, and then only the chosen theme', async () => {
   const services = await renderAppInDarkPlum();
+  await waitForThrottledWrite();
   const { backgroundGradient } = PALETTES.plum.dark;
   services.systemTheme.setBackgroundColor.mockClear();
   delayNextCall(services.keyValueStorage.getItem, 6000);

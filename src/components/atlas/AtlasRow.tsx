@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AllergenBadge } from '@/components/food/AllergenBadge';
@@ -9,6 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Column, Row } from '@/components/ui/Stack';
 import type { FoodProgress } from '@/domain/foodStatus';
 import { useLayoutClass } from '@/hooks/useLayout';
+import { t } from '@/i18n';
 import { formatMinAge } from '@/i18n/formatters';
 import { SPACING } from '@/theme/tokens';
 
@@ -18,7 +18,6 @@ interface AtlasRowProps {
 }
 
 export const AtlasRow = memo(function AtlasRow({ progress, onPress }: AtlasRowProps): ReactElement {
-  const { t } = useTranslation();
   const { food, status } = progress;
   const statusLabel = t(`food.status.${status}`);
   const trialCountLabel = t('common.trialCount', { count: progress.trialCount });

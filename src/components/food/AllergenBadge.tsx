@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
 import { Tag, type TagVariant } from '@/components/ui/Tag';
 import { ALLERGEN_LEVELS, type AllergenLevel } from '@/domain/atlas';
+import { t } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
 const BAR_PATHS = ['M2 10.5V7.5', 'M6 10.5V4.5', 'M10 10.5V1.5'];
@@ -28,7 +28,6 @@ export function AllergenBadge({
   level: AllergenLevel;
   variant?: TagVariant;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Tag
       label={t(`food.allergenBadge.${level}`)}

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { getFood, getFoodName } from '@/domain/atlas';
 import type { FoodStatus } from '@/domain/foodStatus';
+import { t } from '@/i18n';
 import { SPACING } from '@/theme/tokens';
 
 import { FoodStatusRing } from './FoodStatusRing';
@@ -27,7 +27,6 @@ export const FoodCell = memo(function FoodCell({
   columnCount,
   onPress,
 }: FoodCellProps): ReactElement {
-  const { t } = useTranslation();
   const food = getFood(foodId);
   const name = getFoodName(foodId);
   const details = [

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PREFERENCE_ICONS } from '@/components/trial/preferenceIcons';
@@ -10,12 +9,12 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Column, Row } from '@/components/ui/Stack';
 import type { Trial } from '@/domain/records';
 import { useToday } from '@/hooks/useToday';
+import { t } from '@/i18n';
 import { formatRelativeDate, joinDetails } from '@/i18n/formatters';
 import { FIXED_SHAPE_MAX_FONT_SCALE, SPACING } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 export function TrialRow({ trial, onPress }: { trial: Trial; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { colors, status } = useTheme();
   const date = formatRelativeDate(trial.date, 'weekday', useToday());
   const preference = t(`trial.preference.${trial.preference}`);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FoodCircle } from '@/components/food/FoodImage';
@@ -14,6 +13,7 @@ import type { Meal } from '@/domain/meals';
 import { useLayoutClass } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
+import { t } from '@/i18n';
 import { formatRelativeDate, joinDetails } from '@/i18n/formatters';
 import { selectHasReactionFood } from '@/store/selectors';
 import { CHIP_HIT_SLOP, FIXED_SHAPE_MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/theme/tokens';
@@ -31,7 +31,6 @@ interface MealRowProps {
 }
 
 export function MealRow({ meal, onOpen, onRepeat }: MealRowProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
   const imageCount = IMAGE_COUNTS[useLayoutClass()];

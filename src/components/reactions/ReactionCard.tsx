@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FoodCircle } from '@/components/food/FoodImage';
@@ -18,6 +17,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { getFoodName } from '@/domain/atlas';
 import type { ReactionRecord } from '@/domain/reactions';
 import { useToday } from '@/hooks/useToday';
+import { t } from '@/i18n';
 import { formatList, formatRelativeDate, joinDetails } from '@/i18n/formatters';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
@@ -31,7 +31,6 @@ export function ReactionCard({
   record: { trial, otherFoodIds },
   onPress,
 }: ReactionCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const foodName = getFoodName(trial.foodId);
   const details = joinDetails(

@@ -126,13 +126,13 @@ describe('writing', () => {
     const device = await restartDevice(await createDevice(records));
     const storage = device.services.keyValueStorage;
     storage.setItem.mockImplementation(async (key, value) => {
-      await waitForTimer(1000);
+      await waitForTimer(5000);
       storage.rows.set(key, Buffer.from(value));
     });
 
     for (const themeId of ['mango', 'blueberry', 'plum'] as const) {
       device.dispatch(changeTheme(themeId));
-      await jest.advanceTimersByTimeAsync(100);
+      await jest.advanceTimersByTimeAsync(900);
     }
     await jest.runAllTimersAsync();
 

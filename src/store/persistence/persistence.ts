@@ -17,6 +17,9 @@ import {
   type PersistedState,
 } from './persistedState';
 
+/** Lets the screen draw a change before its write, and merges the writes of a sync's batches. */
+const WRITE_THROTTLE_MS = 100;
+
 export interface Persistence {
   /** `rootReducer`, wrapped by redux-persist. */
   reducer: Reducer<RootState>;
@@ -72,6 +75,7 @@ export function createPersistence(
     version: PERSISTED_STATE_VERSION,
     whitelist: PERSISTED_SLICE_NAMES,
     timeout: 0,
+    throttle: WRITE_THROTTLE_MS,
     // The storage below exchanges objects, so that a superseded state is never serialized.
     serialize: false,
     deserialize: false,

@@ -65,3 +65,8 @@ export function delayNextCall<Result, Args extends unknown[]>(
     return implementation(...args);
   });
 }
+
+/** A change that shows no "saved" toast, such as a theme or a pull, is stored within a second. */
+export async function waitForThrottledWrite(): Promise<void> {
+  await advanceTime(1000);
+}
