@@ -32,6 +32,9 @@ export async function visitLoggingScreens(page: Page, visitScreen: ScreenVisitor
 
   await pressButton(page, /^Spinach omelet,/);
   await visitScreen('meal-sheet');
+  await pressButton(page, 'Delete meal');
+  await visitScreen('meal-sheet-delete');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Add a possible reaction');
   await visitScreen('meal-reaction');
   await pressButton(page, 'Close');

@@ -21,6 +21,10 @@ describe('searchFoods', () => {
     expect(searchFoodIds('pot').slice(0, 2)).toEqual(['potato', 'sweet-potato']);
   });
 
+  it('offers the usual foods of a composite dish', () => {
+    expect(searchFoodIds('hummus')).toEqual(['chickpea', 'sesame']);
+  });
+
   it('ranks names before aliases', () => {
     expect(searchFoodIds('cherry')).toEqual(['cherry', 'tomato']);
   });

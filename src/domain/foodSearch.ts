@@ -1,5 +1,6 @@
 import type { Food } from './atlas';
 import { matchFoods } from './foodMatching';
+import searchKeywords from './searchKeywords.json';
 import { stemToken, tokenizeText } from './tokenization';
 
 interface Word {
@@ -15,6 +16,9 @@ interface SearchEntry {
   readonly aliases: readonly Phrase[];
 }
 
+/** Dishes that usually hold the food. Search offers the food for them; the matcher never ticks it. */
+const KEYWORDS_BY_FOOD_ID: Readonly<Record<string, readonly string[]>> = searchKeywords;
+
 const searchIndexCache = new WeakMap<readonly Food[], readonly SearchEntry[]>();
 
 function parsePhrase(text: string): Phrase {
@@ -29,7 +33,7 @@ function buildSearchIndex(foods: readonly Food[]): SearchEntry[] {
     .map((food) => ({
       food,
       name: parsePhrase(food.name),
-      aliases: food.aliases.map(parsePhrase),
+      aliases: [...food.aliases, ...(KEYWORDS_BY_FOOD_ID[food.id] ?? [])].map(parsePhrase),
     }));
 }
 

@@ -19,6 +19,8 @@ import { getLengthError, type FieldErrors } from './validation';
 /** The ticked foods are those that `dishName` names or the user added, minus the unticked ones. */
 export interface DishValues {
   dishName: string;
+  /** The foods of a repeated meal that its name does not mention. Emptying the name clears them. */
+  repeatedFoodIds: string[];
   addedFoodIds: string[];
   untickedFoodIds: string[];
 }
@@ -30,7 +32,12 @@ export interface QuickAddValues extends DishValues, TrialDetailsValues {
   reactionExcludedBabyIds: string[];
 }
 
-const EMPTY_DISH: DishValues = { dishName: '', addedFoodIds: [], untickedFoodIds: [] };
+const EMPTY_DISH: DishValues = {
+  dishName: '',
+  repeatedFoodIds: [],
+  addedFoodIds: [],
+  untickedFoodIds: [],
+};
 
 /** Returns values that tick exactly the foods of `meal`. */
 export function getDishValues(meal: Meal): DishValues {
@@ -39,7 +46,8 @@ export function getDishValues(meal: Meal): DishValues {
   const matchedFoodIds = matchFoods(dishName, FOODS).map((food) => food.id);
   return {
     dishName,
-    addedFoodIds: mealFoodIds.filter((foodId) => !matchedFoodIds.includes(foodId)),
+    addedFoodIds: [],
+    repeatedFoodIds: mealFoodIds.filter((foodId) => !matchedFoodIds.includes(foodId)),
     untickedFoodIds: matchedFoodIds.filter((foodId) => !mealFoodIds.includes(foodId)),
   };
 }
@@ -59,8 +67,10 @@ export function getQuickAddValues(babyId: string, repeatedMeal?: Meal): QuickAdd
 }
 
 /** The foods that have a row, ticked or not. */
-export function getListedFoods({ dishName, addedFoodIds }: DishValues): Food[] {
-  const addedFoods = addedFoodIds.flatMap((foodId) => getFood(foodId) ?? []);
+export function getListedFoods({ dishName, repeatedFoodIds, addedFoodIds }: DishValues): Food[] {
+  const addedFoods = [...repeatedFoodIds, ...addedFoodIds].flatMap(
+    (foodId) => getFood(foodId) ?? [],
+  );
   return [...new Set([...matchFoods(dishName, FOODS), ...addedFoods])];
 }
 

@@ -55,8 +55,6 @@ export function useEditorForm<Values extends FieldValues>(
   const commitAndExit = useEditorExit(form.formState.isDirty);
   useErrorRevalidation(form);
 
-  // The previous toast would cover the form, and its Undo could delete the trial being edited.
-  useEffect(hideToast, []);
   // An error toast refers to this form, so it leaves with it.
   useEffect(() => navigation.addListener('beforeRemove', hideToast), [navigation]);
 

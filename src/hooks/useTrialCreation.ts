@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/components/ui/Toast';
 import { MAX_TRIAL_COUNT } from '@/domain/limits';
-import type { Trial } from '@/domain/records';
 import type { NewTrialFields } from '@/domain/trials';
 import { selectTrialCount } from '@/store/selectors';
-import { createTrials, deleteTrials } from '@/store/trialThunks';
+import { createTrials } from '@/store/trialThunks';
 
 import type { CommitAndExit } from './useEditorExit';
 import { useSaveNotice } from './useSaveNotice';
 import { useAppDispatch, useAppSelector } from './useStore';
+import { useTrialDeletion } from './useTrialDeletion';
 
 /** Returns a function that saves new trials, leaves the editor and offers Undo. */
 export function useTrialCreation(
@@ -18,12 +18,8 @@ export function useTrialCreation(
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const notifySaved = useSaveNotice();
+  const removeTrials = useTrialDeletion();
   const trialCount = useAppSelector(selectTrialCount);
-
-  function undoCreation(trials: Trial[]): void {
-    dispatch(deleteTrials(trials));
-    notifySaved({ message: t('trial.deleted', { count: trials.length }) });
-  }
 
   return (fieldsList) => {
     if (trialCount + fieldsList.length > MAX_TRIAL_COUNT) {
@@ -34,7 +30,7 @@ export function useTrialCreation(
       const trials = dispatch(createTrials(fieldsList));
       notifySaved({
         message: t('trial.saved', { count: trials.length }),
-        action: { label: t('common.undo'), onPress: () => undoCreation(trials) },
+        action: { label: t('common.undo'), onPress: () => removeTrials(trials) },
       });
     });
   };

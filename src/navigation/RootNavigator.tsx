@@ -4,8 +4,9 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 
+import { hideToast } from '@/components/ui/Toast';
 import { useAppSelector } from '@/hooks/useStore';
 import { AchievementsScreen } from '@/screens/AchievementsScreen';
 import { BabyEditorScreen } from '@/screens/BabyEditorScreen';
@@ -45,6 +46,12 @@ function createNavigationTheme({ colors, colorScheme }: Theme): NavigationTheme 
   };
 }
 
+/** Dismisses the previous screen's toast, whose Undo would be out of context. */
+function StackedScreen({ children }: { children: ReactElement }): ReactElement {
+  useEffect(hideToast, []);
+  return children;
+}
+
 /** With Metro's inline requires, `getComponent` evaluates a screen's module when it first opens. */
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
@@ -53,7 +60,12 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          route.name === 'Tabs' ? children : <StackedScreen>{children}</StackedScreen>
+        }
+      >
         {hasLoadFailed ? (
           <Stack.Screen name="LoadFailure" getComponent={() => LoadFailureScreen} />
         ) : (

@@ -8,7 +8,7 @@ import { RecordCountTiles } from '@/components/backup/RecordCountTiles';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { IllustratedHeroCard } from '@/components/ui/HeroCard';
-import { TriangleAlertIcon } from '@/components/ui/icons';
+import { CloudAlertIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
@@ -40,6 +40,7 @@ function BackupPreview({ backup }: { backup: BackupFile }): ReactElement {
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
   const currentRecords = useAppSelector(selectVisibleRecords);
+  const hasRefreshFailed = useAppSelector((state) => state.sync.lastError !== null);
   const missingReactionCount = countMissingReactions(currentRecords, backup);
   const confirmationMessage = useLinkedPhonesWarning(t('importPreview.replaceMessage'));
 
@@ -85,6 +86,13 @@ function BackupPreview({ backup }: { backup: BackupFile }): ReactElement {
           icon={TriangleAlertIcon}
           title={t('importPreview.missingReactionsTitle', { count: missingReactionCount })}
           message={t('importPreview.missingReactionsMessage', { count: missingReactionCount })}
+        />
+      )}
+      {hasRefreshFailed && (
+        <Notice
+          tone="inProgress"
+          icon={CloudAlertIcon}
+          message={t('importPreview.refreshFailed')}
         />
       )}
       <RecordCountTiles title={t('importPreview.inFile')} counts={countRecords(backup)} />

@@ -22,6 +22,7 @@ import {
   type MealReactionValues,
 } from '@/forms/mealReactionForm';
 import { useEditorForm } from '@/hooks/useEditorForm';
+import { useRefreshOnOpen } from '@/hooks/useRefreshOnOpen';
 import { useSaveNotice } from '@/hooks/useSaveNotice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
@@ -31,6 +32,7 @@ import { selectBaby, selectCurrentVersion } from '@/store/selectors';
 import { addReaction } from '@/store/trialThunks';
 
 export function MealReactionScreen({ route }: StackScreenProps<'MealReaction'>): ReactElement {
+  useRefreshOnOpen();
   const { meal } = route.params;
   const baby = useAppSelector((state) => selectBaby(state, meal.trials[0].babyId));
   return baby ? <MealReactionForm key={meal.key} baby={baby} meal={meal} /> : <MissingBabyNotice />;

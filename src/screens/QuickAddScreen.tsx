@@ -58,6 +58,10 @@ function QuickAddForm({ activeBabyId, repeatedMeal }: QuickAddFormProps): ReactE
   );
   const saveNewTrials = useTrialCreation(commitAndExit);
 
+  function clearRepeatedFoods(dishName: string): void {
+    if (dishName === '') form.setValue('repeatedFoodIds', []);
+  }
+
   function saveMeal(values: QuickAddValues): void {
     saveNewTrials(parseQuickAdd(values, babies, today));
   }
@@ -77,6 +81,7 @@ function QuickAddForm({ activeBabyId, repeatedMeal }: QuickAddFormProps): ReactE
           icon={SoupIcon}
           label={t('quickAdd.dishName')}
           placeholder={t('quickAdd.dishNamePlaceholder')}
+          onChangeText={clearRepeatedFoods}
           autoFocus={!repeatedMeal}
           returnKeyType="done"
         />

@@ -16,11 +16,13 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column } from '@/components/ui/Stack';
 import type { Baby } from '@/domain/records';
 import { useOpenFood } from '@/hooks/useOpenFood';
+import { useRefreshOnOpen } from '@/hooks/useRefreshOnOpen';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectActiveBaby, selectReactionRecords } from '@/store/selectors';
 import { SPACING } from '@/theme/tokens';
 
 export function ReactionsScreen(): ReactElement {
+  useRefreshOnOpen();
   const baby = useAppSelector(selectActiveBaby);
   return baby ? <ReactionsCenter baby={baby} /> : <MissingBabyNotice />;
 }

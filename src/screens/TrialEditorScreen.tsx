@@ -25,16 +25,19 @@ import {
   type TrialValues,
 } from '@/forms/trialForm';
 import { useEditorForm } from '@/hooks/useEditorForm';
+import { useRefreshOnOpen } from '@/hooks/useRefreshOnOpen';
 import { useSaveNotice } from '@/hooks/useSaveNotice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { useTrialCreation } from '@/hooks/useTrialCreation';
+import { useTrialDeletion } from '@/hooks/useTrialDeletion';
 import { joinDetails } from '@/i18n/formatters';
 import type { StackScreenProps } from '@/navigation/routes';
 import { selectBaby, selectCurrentVersion, selectTrialHistory } from '@/store/selectors';
-import { deleteTrials, updateTrial } from '@/store/trialThunks';
+import { updateTrial } from '@/store/trialThunks';
 
 export function TrialEditorScreen({ route }: StackScreenProps<'TrialEditor'>): ReactElement {
+  useRefreshOnOpen();
   const { babyId, foodId, trial } = route.params;
   const baby = useAppSelector((state) => selectBaby(state, babyId));
   if (!baby) return <MissingBabyNotice />;
@@ -53,6 +56,7 @@ function TrialForm({ baby, foodId, trial }: TrialFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const today = useToday();
   const notifySaved = useSaveNotice();
+  const removeTrials = useTrialDeletion();
   const history = useAppSelector((state) => selectTrialHistory(state, baby.id, foodId));
   // Fixed on opening, so that the saved trial is not reported as its own duplicate on the way out.
   const [otherTrials] = useState(() => history.filter(({ id }) => id !== trial?.id));
@@ -72,13 +76,6 @@ function TrialForm({ baby, foodId, trial }: TrialFormProps): ReactElement {
     commitAndExit(() => {
       dispatch(updateTrial(trial, getChangedFields(parseTrial(initialValues, today), fields)));
       notifySaved({ message: t('trial.saved', { count: 1 }) });
-    });
-  }
-
-  function removeTrial(removedTrial: Trial): void {
-    commitAndExit(() => {
-      dispatch(deleteTrials([removedTrial]));
-      notifySaved({ message: t('trial.deleted', { count: 1 }) });
     });
   }
 
@@ -118,7 +115,7 @@ function TrialForm({ baby, foodId, trial }: TrialFormProps): ReactElement {
               ),
               confirmLabel: t('trial.deleteConfirm'),
             }}
-            onConfirm={() => removeTrial(trial)}
+            onConfirm={() => commitAndExit(() => removeTrials([trial]))}
           />
         )}
       </Screen>

@@ -54,9 +54,11 @@ function replaceContent(
   operation: 'import' | 'undo',
 ): AppThunk<Promise<void>> {
   return (dispatch, getState, { persistence }) => {
-    const isSyncEnabled = getState().sync.isEnabled;
+    const { isEnabled: isSyncEnabled, lastError } = getState().sync;
     const updatedAt = dispatch(createEditTimestamp());
-    const baseTrials = operation === 'undo' ? replacedRecords.trials : [];
+    // Only the preview after a successful refresh has counted the reactions of linked phones.
+    const hasCurrentPreview = operation === 'import' && lastError === null;
+    const baseTrials = hasCurrentPreview ? [] : replacedRecords.trials;
     const content = isSyncEnabled ? stampContent(replacement, updatedAt, baseTrials) : replacement;
     const deletions = markDeleted(getRemovedRecords(replacedRecords, content), updatedAt);
     const isUndoable = operation === 'import' && getState().session.loadStatus === 'loaded';

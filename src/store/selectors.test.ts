@@ -72,8 +72,8 @@ describe('selectReactionRecords', () => {
 
 describe('selectHasReactionFood', () => {
   it('considers other meals of the same baby only', () => {
-    expect(selectHasReactionFood(state, selectRecentMeals(state, BABY_ID)[0]!)).toBe(true);
-    expect(selectHasReactionFood(state, selectRecentMeals(state, TWIN_ID)[0]!)).toBe(false);
+    expect(selectHasReactionFood(state, selectRecentMeals(state, BABY_ID, 1)[0]!)).toBe(true);
+    expect(selectHasReactionFood(state, selectRecentMeals(state, TWIN_ID, 1)[0]!)).toBe(false);
   });
 });
 

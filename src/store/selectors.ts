@@ -22,8 +22,6 @@ import {
 
 import type { RootState } from './rootReducer';
 
-const RECENT_MEAL_COUNT = 8;
-
 export function selectBabies(state: RootState): Baby[] {
   return state.babies;
 }
@@ -133,8 +131,9 @@ export const selectTrialDates = createSelector(
   },
 );
 
-export const selectRecentMeals = createSelector([selectBabyHistories], (histories) =>
-  getRecentMeals(histories, RECENT_MEAL_COUNT),
+export const selectRecentMeals = createSelector(
+  [selectBabyHistories, (_state: RootState, _babyId: string, mealCount: number) => mealCount],
+  getRecentMeals,
 );
 
 export const selectAchievementCounts = createSelector(

@@ -50,7 +50,7 @@ describe('createTrials', () => {
     const fieldsList = ['egg', 'oat'].map((foodId) => createTrialFields(BABY_ID, { foodId }));
     const firstTrials = device.dispatch(createTrials(fieldsList));
     const secondTrials = device.dispatch(createTrials(fieldsList));
-    expect(selectRecentMeals(device.getState(), BABY_ID)).toMatchObject([
+    expect(selectRecentMeals(device.getState(), BABY_ID, 8)).toMatchObject([
       { trials: secondTrials },
       { trials: firstTrials },
     ]);

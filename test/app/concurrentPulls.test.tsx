@@ -1,15 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
 import { createTrialRecord } from '@test/recordBuilders';
 
-import { advanceTime, waitForThrottledWrite } from './support/environment';
+import { advanceTime, setAppState, waitForThrottledWrite } from './support/environment';
 import { LEO, MIA } from './support/fixtures';
-import { getCloudRecords, pullFromOtherPhone, renderSyncedApp } from './support/linkedPhones';
+import {
+  getCloudRecords,
+  pullFromOtherPhone,
+  pushFromOtherPhone,
+  renderSyncedApp,
+} from './support/linkedPhones';
 import { getButton, getControl, getHeading } from './support/queries';
 import { readStoredState, readStoredTrials } from './support/renderApp';
 import {
+  confirmImport,
   enterText,
   openFoodDetail,
   openMealTrial,
   openSettingsRow,
+  pickBackupFile,
   pressButton,
   pressControl,
   startMeal,
@@ -148,5 +157,46 @@ describe('a pull that deletes the baby', () => {
 
     expect(getControl('checkbox', 'Leo')).not.toBeChecked();
     expect(getButton('Choose who ate this')).toBeDisabled();
+  });
+});
+
+it('keeps the notes of a reaction that was pushed before the meal form opened', async () => {
+  const services = await renderSyncedApp([MIA, TRIAL]);
+  pushFromOtherPhone(services, [FLAGGED_TRIAL]);
+
+  await pressButton(/^Avocado,/);
+  await pressButton('Add a possible reaction');
+  await pressButton('Save possible reaction');
+  await advanceTime(2000);
+
+  expect(getCloudRecords(services).trials).toMatchObject([{ reactionNotes: 'Hives' }]);
+});
+
+describe('an import whose refresh failed', () => {
+  async function previewOffline() {
+    const services = await renderSyncedApp([MIA, TRIAL]);
+    await openSettingsRow('Backup');
+    await pressButton('Export a backup');
+    pushFromOtherPhone(services, [FLAGGED_TRIAL]);
+    services.syncClient.requestFailure = 'unreachable';
+    await pickBackupFile(services, services.fileService.shareJsonFile.mock.calls[0]![1]);
+    return services;
+  }
+
+  it('says that the preview may be incomplete', async () => {
+    await previewOffline();
+
+    expect(screen.getByText(/^Sync didn’t finish/)).toBeOnTheScreen();
+  });
+
+  it('keeps a reaction that the preview could not count', async () => {
+    const services = await previewOffline();
+    await confirmImport();
+
+    services.syncClient.requestFailure = null;
+    await setAppState('active');
+
+    expect(services.syncClient.pushRecords).toHaveBeenCalled();
+    expect(getCloudRecords(services).trials).toMatchObject([{ reactionNotes: 'Hives' }]);
   });
 });

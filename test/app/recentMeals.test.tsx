@@ -7,6 +7,7 @@ import { getControl, getCounts, getLabels, queryButton } from './support/queries
 import { readStoredTrials, renderApp } from './support/renderApp';
 import {
   enterText,
+  logMeal,
   openMealTrial,
   pressButton,
   pressControl,
@@ -119,5 +120,60 @@ describe('the meal sheet', () => {
       { foodId: 'oat', possibleReaction: false },
       { foodId: 'pear', possibleReaction: true, reactionNotes: 'Vomited' },
     ]);
+  });
+});
+
+it('drops the foods of a repeated meal when its name is emptied', async () => {
+  await renderApp([MIA, ...MEAL_TRIALS]);
+  await pressButton('Log Banana oatmeal again');
+
+  await enterText('Dish name', '');
+  await enterText('Dish name', 'mango');
+
+  expect(getLabels('checkbox')).toEqual(['Mango, First trial']);
+});
+
+it('lists earlier meals on request', async () => {
+  const trials = [1, 2, 3, 4, 5, 6, 7].flatMap((day) =>
+    createMealTrials(`Meal ${day}`, ['pear'], { date: `2026-03-0${day}` }),
+  );
+  await renderApp([MIA, ...trials]);
+  expect(queryButton(/^Meal 1,/)).toBeNull();
+
+  await pressButton('Show earlier meals');
+
+  expect(queryButton(/^Meal 1,/)).toBeOnTheScreen();
+});
+
+it('withdraws Undo when another screen opens', async () => {
+  await renderApp();
+  await logMeal('cod');
+  expect(queryButton('Undo')).toBeOnTheScreen();
+
+  await pressButton('Possible Reactions');
+
+  expect(queryButton('Undo')).toBeNull();
+});
+
+describe('"Delete meal"', () => {
+  it('asks first, with the counts of trials and possible reactions', async () => {
+    const services = await renderApp([MIA, createReactionTrial({ foodId: 'pear' })]);
+    await pressButton(/^Pear,/);
+
+    await pressButton('Delete meal');
+
+    expect(getControl('alert', /deletes 1 trial and 1 possible reaction/)).toBeOnTheScreen();
+    expect(await readStoredTrials(services)).toHaveLength(1);
+  });
+
+  it('deletes the trials of that meal alone', async () => {
+    const otherTrials = createMealTrials('Mango', ['mango']);
+    const services = await renderApp([MIA, ...MEAL_TRIALS, ...otherTrials]);
+    await pressButton(/^Banana oatmeal,/);
+
+    await pressButton('Delete meal');
+    await pressButton('Delete');
+
+    expect(await readStoredTrials(services)).toEqual(otherTrials);
   });
 });

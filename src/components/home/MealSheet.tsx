@@ -4,22 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FoodCircle } from '@/components/food/FoodImage';
-import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
-import { TriangleAlertIcon } from '@/components/ui/icons';
 import { PressableListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { getFoodName } from '@/domain/atlas';
 import type { Meal } from '@/domain/meals';
 import type { Trial } from '@/domain/records';
 import { useToday } from '@/hooks/useToday';
+import { useTrialDeletion } from '@/hooks/useTrialDeletion';
 import { formatRelativeDate, joinDetails } from '@/i18n/formatters';
+
+import { MealSheetFooter } from './MealSheetFooter';
 
 export function MealSheet({ meal, onClose }: { meal: Meal; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const hasUnflaggedTrial = meal.trials.some((trial) => !trial.possibleReaction);
+  const removeTrials = useTrialDeletion();
 
   function openTrial(trial: Trial): void {
     onClose();
@@ -31,20 +32,18 @@ export function MealSheet({ meal, onClose }: { meal: Meal; onClose: () => void }
     navigation.navigate('MealReaction', { meal });
   }
 
+  function deleteMeal(): void {
+    onClose();
+    removeTrials(meal.trials);
+  }
+
   return (
     <Sheet
       title={meal.name}
       subtitle={formatRelativeDate(meal.date, 'weekday', today)}
       onClose={onClose}
       footer={
-        hasUnflaggedTrial && (
-          <Button
-            variant="destructive"
-            icon={TriangleAlertIcon}
-            label={t('meal.addReaction')}
-            onPress={openReactionForm}
-          />
-        )
+        <MealSheetFooter meal={meal} onAddReaction={openReactionForm} onDelete={deleteMeal} />
       }
     >
       <View>

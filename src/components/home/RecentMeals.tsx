@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -11,10 +12,15 @@ import { selectRecentMeals } from '@/store/selectors';
 import { MealRow } from './MealRow';
 import { MealSheet } from './MealSheet';
 
+const MEALS_PER_PAGE = 6;
+
 export function RecentMeals({ babyId }: { babyId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const meals = useAppSelector((state) => selectRecentMeals(state, babyId));
+  const [mealCount, setMealCount] = useState(MEALS_PER_PAGE);
+  // The extra meal shows whether earlier ones exist.
+  const recentMeals = useAppSelector((state) => selectRecentMeals(state, babyId, mealCount + 1));
+  const meals = recentMeals.slice(0, mealCount);
   const [openMealKey, setOpenMealKey] = useState<string | null>(null);
   const openMeal = meals.find((meal) => meal.key === openMealKey);
 
@@ -48,6 +54,13 @@ export function RecentMeals({ babyId }: { babyId: string }): ReactElement {
           />
         ))}
       </ListCard>
+      {recentMeals.length > mealCount && (
+        <Button
+          variant="text"
+          label={t('home.earlierMeals')}
+          onPress={() => setMealCount(mealCount + MEALS_PER_PAGE)}
+        />
+      )}
       {openMeal && <MealSheet meal={openMeal} onClose={() => setOpenMealKey(null)} />}
     </>
   );

@@ -13,19 +13,21 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectRecentMeals } from '@/store/selectors';
 import { SPACING } from '@/theme/tokens';
 
+const RECENT_MEAL_COUNT = 8;
+
 /** Offers the baby's recent dishes until the user types a name or picks a food. */
 export function RecentDishes({ babyId }: { babyId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { setValue } = useFormContext<QuickAddValues>();
-  const meals = useAppSelector((state) => selectRecentMeals(state, babyId));
+  const meals = useAppSelector((state) => selectRecentMeals(state, babyId, RECENT_MEAL_COUNT));
   const isDishEmpty = useWatch({
     compute: (values: QuickAddValues) => values.dishName === '' && values.addedFoodIds.length === 0,
   });
   if (!isDishEmpty || meals.length === 0) return null;
 
   function fillDish(meal: Meal): void {
-    const { dishName, addedFoodIds, untickedFoodIds } = getDishValues(meal);
-    setValue('addedFoodIds', addedFoodIds);
+    const { dishName, repeatedFoodIds, untickedFoodIds } = getDishValues(meal);
+    setValue('repeatedFoodIds', repeatedFoodIds);
     setValue('untickedFoodIds', untickedFoodIds);
     setValue('dishName', dishName, { shouldDirty: true });
   }

@@ -10,6 +10,7 @@ interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps 
 /** A `TextField` bound to the field `name` of the enclosing `FormProvider`. */
 export function FormTextField<Values extends FieldValues>({
   name,
+  onChangeText,
   ...textFieldProps
 }: FormTextFieldProps<Values>): ReactElement {
   const {
@@ -20,7 +21,10 @@ export function FormTextField<Values extends FieldValues>({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...textFieldProps}

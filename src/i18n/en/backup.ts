@@ -15,7 +15,8 @@ export const backup = {
   readFailed: 'That file couldn’t be opened. Download it to this phone and try again.',
   undo: 'Undo import',
   importedTitle: 'A backup was restored',
-  importedMessage: 'You can undo that until the next change to your log.',
+  importedMessage:
+    'You can undo that until the next change to your log, here or on a linked phone.',
   undoTitle: 'Undo the import?',
   undoMessage: 'This brings back what was on this phone before: {{babies}} and {{trials}}.',
   undoConfirm: 'Bring it back',
@@ -35,6 +36,8 @@ export const importPreview = {
   missingReactionsTitle_other: '{{count, number}} possible reactions are not in this file',
   missingReactionsMessage_one: 'Replacing removes it from this phone.',
   missingReactionsMessage_other: 'Replacing removes them from this phone.',
+  refreshFailed:
+    'Sync didn’t finish, so this preview may lack what linked phones have logged lately.',
   noMissingReactions: 'Every possible reaction on this phone is also in the file.',
   replace: 'Replace current data',
   replaceTitle: 'Replace everything?',

@@ -45,7 +45,7 @@ export const help = {
         },
         {
           title: 'Two edits to one record',
-          text: 'The later change wins, going by the phones’ clocks, and a deletion counts as a change. Editing another part of a trial never erases a possible reaction.',
+          text: 'The later change wins, going by the phones’ clocks, and a deletion counts as a change. Editing another part of a trial never erases a possible reaction. If two offline phones write notes for the same reaction, the later notes are kept.',
         },
         {
           title: 'Deleting a baby',

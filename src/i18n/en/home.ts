@@ -14,6 +14,7 @@ export const home = {
   reactions: 'Possible\nReactions',
   progress: 'Progress',
   recentMeals: 'Recent meals',
+  earlierMeals: 'Show earlier meals',
   again: 'Again',
   againLabel: 'Log {{name}} again',
   mealHasReaction: 'Has a food with a possible reaction',

@@ -85,7 +85,7 @@ export const link = {
   subtitle: 'Enter its sync code to share one log',
   heroTitle: 'One log, two phones',
   heroMessage:
-    'On the other phone, open Settings, then Sync Status, and turn on sync to get its code.',
+    'On the other phone, open Settings, then Sync Status, and turn on sync to get its code. Lost a phone? Enter the code you kept.',
   codePlaceholder: 'Paste or type the code',
   paste: 'Paste',
   pasteFailed: 'The code couldn’t be pasted. You can type it instead.',

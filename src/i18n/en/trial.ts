@@ -63,6 +63,8 @@ export const quickAdd = {
 
 export const meal = {
   addReaction: 'Add a possible reaction',
+  delete: 'Delete meal',
+  deleteMessage: 'This deletes {{trials}} and {{reactions}}. It can’t be undone.',
   alreadyFlagged: 'Already has a possible reaction',
   saveReaction: 'Save possible reaction',
   reactionSaved: 'Possible reaction saved',
