@@ -30,6 +30,7 @@ export async function visitLoggingScreens(page: Page, visitScreen: ScreenVisitor
   await pressButton(page, 'Close');
   await answerDialog(page, 'Discard');
 
+  await pressButton(page, 'Show earlier meals');
   await pressButton(page, /^Spinach omelet,/);
   await visitScreen('meal-sheet');
   await pressButton(page, 'Delete meal');

@@ -12,17 +12,18 @@ const DEVICES = {
   430: { height: 932, insets: { top: 59, bottom: 24 }, sample: 'long-names' },
 };
 
-/** Each theme appears in both appearances, and each width in at least three themes. */
+/** Each theme appears in both appearances, and each width in several themes. */
 const VARIANTS = [
   ['Sweet Pea', 'Light', 390],
+  ['Sweet Pea', 'Light', 430],
   ['Sweet Pea', 'Dark', 320],
-  ['Mango', 'Light', 320],
+  ['Mango', 'Light', 390],
   ['Mango', 'Dark', 430],
-  ['Blueberry', 'Light', 430],
+  ['Blueberry', 'Light', 390],
   ['Blueberry', 'Dark', 320],
   ['Strawberry', 'Light', 390],
   ['Strawberry', 'Dark', 430],
-  ['Plum', 'Light', 430],
+  ['Plum', 'Light', 320],
   ['Plum', 'Dark', 390],
 ] as const;
 

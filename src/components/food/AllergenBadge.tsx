@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { Tag, type TagVariant } from '@/components/ui/Tag';
@@ -21,7 +21,7 @@ function AllergenBars({ level }: { level: AllergenLevel }): ReactElement {
   );
 }
 
-export function AllergenBadge({
+export const AllergenBadge = memo(function AllergenBadge({
   level,
   variant,
 }: {
@@ -36,4 +36,4 @@ export function AllergenBadge({
       variant={variant}
     />
   );
-}
+});

@@ -8,10 +8,11 @@ import { useTheme } from '@/theme/useTheme';
 
 import { AnimatedArc } from './AnimatedArc';
 import { FoodCircle } from './FoodImage';
-import { StatusBadge } from './StatusBadge';
+import { StatusBadgeShape } from './StatusBadge';
 
 const ARC_SPAN_DEGREES = 360 / CHECKED_TRIAL_COUNT;
 const ARC_GAP_DEGREES = 16;
+const BADGE_OVERFLOW = 2;
 
 interface FoodStatusRingProps {
   foodId: string;
@@ -42,6 +43,8 @@ export function FoodStatusRing({
   const theme = useTheme();
   const { status, noReactionCount } = foodStatus;
   const strokeWidth = Math.max(3, size / 21);
+  const badgeSize = Math.max(22, Math.round(size * 0.3));
+  const canvasSize = size + BADGE_OVERFLOW;
   const arcPaths = getArcPaths(size, strokeWidth);
   const filledArcCount = status === 'reaction' ? CHECKED_TRIAL_COUNT : noReactionCount;
   const trackProps = {
@@ -54,7 +57,13 @@ export function FoodStatusRing({
 
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
-      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+      <FoodCircle
+        foodId={foodId}
+        size={Math.round(size - 3.6 * strokeWidth)}
+        color={isHero ? theme.colors.surface : undefined}
+      />
+      {/* The arcs and the badge share one native view. */}
+      <Svg width={canvasSize} height={canvasSize} style={styles.canvas}>
         <Path d={arcPaths.join('')} {...trackProps} />
         {isHero
           ? arcPaths.map((path, index) => (
@@ -69,24 +78,15 @@ export function FoodStatusRing({
           : filledArcCount > 0 && (
               <Path d={arcPaths.slice(0, filledArcCount).join('')} {...fillProps} />
             )}
+        {(status === 'checked' || status === 'reaction') && (
+          <StatusBadgeShape status={status} size={badgeSize} offset={canvasSize - badgeSize} />
+        )}
       </Svg>
-      <FoodCircle
-        foodId={foodId}
-        size={Math.round(size - 3.6 * strokeWidth)}
-        color={isHero ? theme.colors.surface : undefined}
-      />
-      {(status === 'checked' || status === 'reaction') && (
-        <StatusBadge
-          status={status}
-          size={Math.max(22, Math.round(size * 0.3))}
-          style={styles.badge}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', right: -2, bottom: -2 },
+  canvas: { position: 'absolute', top: 0, left: 0 },
 });
