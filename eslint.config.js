@@ -75,7 +75,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
-          paths: ['date-fns', 'lucide-react-native'].map((name) => ({
+          paths: ['date-fns', 'lucide-react-native', 'zod'].map((name) => ({
             name,
             allowTypeImports: true,
             message: 'Import by subpath; the barrel bundles the whole package.',

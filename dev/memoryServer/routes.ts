@@ -1,6 +1,6 @@
 import { STATUS_CODES, type IncomingMessage } from 'node:http';
 
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { createOptionalSchema, timestampSchema, uuidSchema } from '@/domain/externalRecords';
 import { MAX_PUSH_RECORD_COUNT } from '@/domain/limits';
@@ -22,7 +22,7 @@ export function createErrorResponse(status: number, field?: string): JsonRespons
   return { status, body: { status, message: STATUS_CODES[status], errors } };
 }
 
-function createValidationResponse({ issues }: z.core.$ZodError): JsonResponse {
+function createValidationResponse({ issues }: z.ZodError): JsonResponse {
   return createErrorResponse(422, issues[0]?.path.join('.') || 'body');
 }
 

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import {
   BACKUP_FORMAT_VERSION,
@@ -66,7 +66,7 @@ export function serializeBackup(content: BackupContent, exportedAt: Timestamp): 
   return JSON.stringify(clampTimestamps(backup));
 }
 
-function getFieldFailure(error: z.core.$ZodError): BackupFailure {
+function getFieldFailure(error: z.ZodError): BackupFailure {
   return { ok: false, reason: 'invalidField', path: error.issues[0]?.path };
 }
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   createOptionalSchema,
@@ -14,13 +14,13 @@ export const BACKUP_FORMAT_VERSION = 1;
 /** Every later edit is stamped after the latest imported timestamp, so that needs a bound. */
 export const MAX_BACKUP_TIMESTAMP = '2100-12-31T23:59:59.999Z';
 
-const boundedTimestampSchema = timestampSchema.check(
-  z.refine((timestamp) => timestamp <= MAX_BACKUP_TIMESTAMP),
+const boundedTimestampSchema = timestampSchema.refine(
+  (timestamp) => timestamp <= MAX_BACKUP_TIMESTAMP,
 );
 const optionalTimestampSchema = createOptionalSchema(boundedTimestampSchema);
 const recordTimestamps = { createdAt: boundedTimestampSchema, updatedAt: boundedTimestampSchema };
 
-export const backupVersionSchema = z.object({ formatVersion: z.int().check(z.minimum(1)) });
+export const backupVersionSchema = z.object({ formatVersion: z.number().int().min(1) });
 
 /** Enough of the structure to count the records before any is validated. */
 export const backupListsSchema = z.object({
@@ -31,9 +31,9 @@ export const backupListsSchema = z.object({
 
 export const backupFileSchema = z.object({
   exportedAt: boundedTimestampSchema,
-  babies: z.array(z.extend(externalBabySchema, recordTimestamps)),
+  babies: z.array(externalBabySchema.extend(recordTimestamps)),
   trials: z.array(
-    z.extend(externalTrialSchema, {
+    externalTrialSchema.extend({
       ...recordTimestamps,
       reactionUpdatedAt: optionalTimestampSchema,
     }),

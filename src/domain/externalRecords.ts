@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   MAX_AVATAR_LENGTH,
@@ -15,46 +15,53 @@ import { normalizeTimestamp } from './timestamp';
 // Schemas for the records of a backup file or a pull. They check every format and limit that the
 // server checks, and normalize ids, text and timestamps to the form that the store uses.
 
-export const uuidSchema = z.guid().check(z.toLowerCase());
+/** A schema that turns any input into `Output` or refuses it. */
+export type Parser<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 
-/** The server's date types start at year 1. */
-const isAfterYearZero = z.regex(/^(?!0000)\d{4}-/);
+export const uuidSchema = z.string().uuid().toLowerCase();
 
-const calendarDateSchema = z.iso.date().check(isAfterYearZero);
+/** The server's date types hold the years 1 to 9999. */
+function hasStorableYear(isoDate: string): boolean {
+  return /^(?!0000)\d{4}-/.test(isoDate);
+}
 
-export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true })
-  .check(z.overwrite(normalizeTimestamp), isAfterYearZero);
+const calendarDateSchema = z.string().date().refine(hasStorableYear);
+
+export const timestampSchema = z
+  .string()
+  .datetime({ offset: true })
+  // `datetime` accepts any digits as an offset.
+  .regex(/(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/)
+  .transform(normalizeTimestamp)
+  .refine(hasStorableYear);
 
 /** Reads an absent field as null. */
-export function createOptionalSchema<Value>(
-  schema: z.ZodMiniType<Value>,
-): z.ZodMiniType<Value | null> {
-  return z._default(z.nullable(schema), null);
+export function createOptionalSchema<Value>(schema: Parser<Value>): Parser<Value | null> {
+  return schema.nullable().default(null);
 }
 
-function createTextSchema(maxLength: number): z.ZodMiniType<string> {
-  return z.string().check(
-    z.overwrite(sanitizeText),
-    z.refine((text) => text !== '' && countCodePoints(text) <= maxLength),
-  );
-}
-
-function createOptionalTextSchema(maxLength: number): z.ZodMiniType<string | null> {
+function createTextSchema(maxLength: number): Parser<string> {
   return z
-    .pipe(
-      createOptionalSchema(z.string()),
-      z.transform((text) => sanitizeOptionalText(text ?? '')),
-    )
-    .check(z.refine((text) => countCodePoints(text ?? '') <= maxLength));
+    .string()
+    .transform(sanitizeText)
+    .refine((text) => text !== '' && countCodePoints(text) <= maxLength);
+}
+
+function createOptionalTextSchema(maxLength: number): Parser<string | null> {
+  return createOptionalSchema(
+    z
+      .string()
+      .transform(sanitizeOptionalText)
+      .refine((text) => countCodePoints(text ?? '') <= maxLength),
+  );
 }
 
 export const identifierSchema = createTextSchema(MAX_IDENTIFIER_LENGTH);
 
-const deletedSchema = z.pipe(
-  createOptionalSchema(z.boolean()),
-  z.transform((deleted) => deleted ?? false),
-);
+const deletedSchema = z
+  .boolean()
+  .nullish()
+  .transform((deleted) => deleted ?? false);
 
 export const externalBabySchema = z.object({
   id: uuidSchema,
@@ -71,7 +78,7 @@ export const externalTrialSchema = z.object({
   babyId: uuidSchema,
   foodId: identifierSchema,
   date: calendarDateSchema,
-  trialNumber: z.int().check(z.minimum(1), z.maximum(MAX_TRIAL_NUMBER)),
+  trialNumber: z.number().int().min(1).max(MAX_TRIAL_NUMBER),
   amount: z.enum(AMOUNTS),
   preference: z.enum(PREFERENCES),
   possibleReaction: z.boolean(),

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const AMOUNTS = ['tiny', 'small', 'medium', 'large'] as const;
 export const PREFERENCES = ['liked', 'neutral', 'disliked'] as const;
@@ -13,7 +13,7 @@ export const babySchema = z.object({
   id: z.string(),
   name: z.string(),
   birthDate: z.string(),
-  avatar: z.nullable(z.string()),
+  avatar: z.string().nullable(),
   createdAt: z.string(),
   updatedAt: z.string(),
   deleted: z.boolean(),
@@ -28,11 +28,11 @@ export const trialSchema = z.object({
   amount: z.enum(AMOUNTS),
   preference: z.enum(PREFERENCES),
   possibleReaction: z.boolean(),
-  reactionNotes: z.nullable(z.string()),
+  reactionNotes: z.string().nullable(),
   /** When `possibleReaction` or `reactionNotes` last changed; null if neither changed. */
-  reactionUpdatedAt: z.nullable(z.string()),
-  notes: z.nullable(z.string()),
-  dishName: z.nullable(z.string()),
+  reactionUpdatedAt: z.string().nullable(),
+  notes: z.string().nullable(),
+  dishName: z.string().nullable(),
   createdAt: z.string(),
   updatedAt: z.string(),
   deleted: z.boolean(),
@@ -56,13 +56,13 @@ const recordSetSchema = z.object({
 export const anyRecordSchema = z.union([trialSchema, babySchema, achievementSchema]);
 
 /** The records and settings that a backup holds and an import replaces. */
-export const backupContentSchema = z.extend(recordSetSchema, {
+export const backupContentSchema = recordSetSchema.extend({
   settings: z.object({
     themeId: z.string(),
     /** When `themeId` last changed. */
     updatedAt: z.string(),
-    activeBabyId: z.nullable(z.string()),
-    disclaimerAcceptedAt: z.nullable(z.string()),
+    activeBabyId: z.string().nullable(),
+    disclaimerAcceptedAt: z.string().nullable(),
   }),
 });
 

@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { anyRecordSchema } from '@/domain/records';
 import { getLatestUpdatedAt, getRecordKey, SETTINGS_KEY, type RecordKey } from '@/domain/recordSet';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { SyncedSettings } from '@/domain/records';
 import { APPEARANCES, DEFAULT_THEME_ID, type Appearance } from '@/domain/themeOptions';
@@ -12,8 +12,8 @@ export const settingsStateSchema = z.object({
   themeId: z.string(),
   themeUpdatedAt: z.string(),
   appearance: z.enum(APPEARANCES),
-  activeBabyId: z.nullable(z.string()),
-  disclaimerAcceptedAt: z.nullable(z.string()),
+  activeBabyId: z.string().nullable(),
+  disclaimerAcceptedAt: z.string().nullable(),
 });
 
 type SettingsState = z.infer<typeof settingsStateSchema>;

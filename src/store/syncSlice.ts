@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { RecordKey } from '@/domain/recordSet';
 import type { Timestamp } from '@/domain/timestamp';
@@ -15,9 +15,9 @@ export const syncStateSchema = z.object({
   needsRelink: z.boolean(),
   /** A reply is discarded unless this has the value that it had when the request was made. */
   generation: z.number(),
-  cursor: z.nullable(z.string()),
+  cursor: z.string().nullable(),
   accountStatus: z.enum(['available', 'noAccount', 'restricted', 'unknown']),
-  lastRefreshAt: z.nullable(z.string()),
+  lastRefreshAt: z.string().nullable(),
   lastError: z.nullable(z.enum(SYNC_FAILURES)),
 });
 

@@ -5,7 +5,8 @@ import {
   type AxiosInstance,
   type AxiosRequestConfig,
 } from 'axios';
-import type * as z from 'zod/mini';
+
+import type { Parser } from '@/domain/externalRecords';
 
 import { emptyResponseSchema, pullResponseSchema, pushResponseSchema } from './responseSchemas';
 import type { SyncClient, SyncFailure, SyncResult } from './syncClient';
@@ -33,7 +34,7 @@ export function createHttpSyncClient(baseUrl: string | undefined): SyncClient {
   async function sendRequest<Data>(
     installId: string,
     config: AxiosRequestConfig,
-    responseSchema: z.ZodMiniType<Data>,
+    responseSchema: Parser<Data>,
   ): Promise<SyncResult<Data>> {
     httpClient ??= create({
       baseURL: baseUrl,

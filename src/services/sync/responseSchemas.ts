@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   externalBabySchema,
@@ -6,13 +6,16 @@ import {
   identifierSchema,
   timestampSchema,
   uuidSchema,
+  type Parser,
 } from '@/domain/externalRecords';
 
 import type { PullResponse, PushResponse } from './syncClient';
 
 // The annotations make the type checker compare these schemas with the generated API types.
 
-export const pushResponseSchema: z.ZodMiniType<PushResponse> = z.object({ receivedCount: z.int() });
+export const pushResponseSchema: Parser<PushResponse> = z.object({
+  receivedCount: z.number().int(),
+});
 
 /** The fields that a pull response shares with a push request. */
 export const syncedRecordsSchema = z.object({
@@ -30,7 +33,7 @@ export const syncedRecordsSchema = z.object({
   settings: z.nullable(z.object({ themeId: identifierSchema, updatedAt: timestampSchema })),
 });
 
-export const pullResponseSchema: z.ZodMiniType<PullResponse> = z.extend(syncedRecordsSchema, {
+export const pullResponseSchema: Parser<PullResponse> = syncedRecordsSchema.extend({
   tombstones: z.array(
     z.object({
       recordType: z.enum(['baby', 'trial', 'achievement']),

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { KeyValueStorage } from '@/services/types';
 
@@ -10,8 +10,8 @@ export const MAX_CHUNK_LENGTH = 500_000;
 
 const manifestSchema = z.object({
   generation: z.string(),
-  chunkCount: z.int(),
-  textLength: z.int(),
+  chunkCount: z.number().int(),
+  textLength: z.number().int(),
 });
 
 type Manifest = z.infer<typeof manifestSchema>;

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { achievementSchema, babySchema, backupContentSchema, trialSchema } from '@/domain/records';
 import type { TrialHistory, TrialIndex } from '@/domain/trialIndex';
@@ -28,7 +28,7 @@ const envelopeSchema = z.object({
 
 export type PersistedState = z.infer<typeof persistedStateSchema>;
 
-export const PERSISTED_SLICE_NAMES = z.keyof(persistedStateSchema).options;
+export const PERSISTED_SLICE_NAMES = persistedStateSchema.keyof().options;
 
 export function pickPersistedSlices(state: PersistedState): PersistedState {
   const entries = PERSISTED_SLICE_NAMES.map((name) => [name, state[name]]);
@@ -60,12 +60,7 @@ export function serializeState(state: PersistedState): string {
 
 /** Throws if `json` is malformed, has another structure or has an unknown version. */
 export function deserializeState(json: string): PersistedState {
-  const envelope: unknown = JSON.parse(json);
-  // Unlike `parse`, `validate` does not copy each record.
-  if (!z.validate(envelopeSchema, envelope)) {
-    throw new Error(`json does not match the schema of version=${PERSISTED_STATE_VERSION}`);
-  }
-  return envelope.state;
+  return envelopeSchema.parse(JSON.parse(json)).state;
 }
 
 export function hasSameSlices(first: PersistedState, second: PersistedState | undefined): boolean {
