@@ -77,3 +77,28 @@ for (const [timezoneId, time] of [
     });
   });
 }
+
+test('keeps the tab bar tappable while a toast slides in', async ({ page }) => {
+  await openApp(page, 'twins');
+  const { x, y } = (await page.getByRole('tab', { name: 'Foods' }).boundingBox())!;
+  await pressButton(page, 'Log Banana oatmeal again');
+  const coveringTexts = await page.evaluateHandle(
+    (point) => {
+      const texts: string[] = [];
+      function sampleFrame() {
+        const element = document.elementFromPoint(point.x, point.y);
+        const toast = element?.closest('[data-testid="toastAnimatedContainer"]');
+        if (toast) texts.push(toast.textContent);
+        requestAnimationFrame(sampleFrame);
+      }
+      sampleFrame();
+      return texts;
+    },
+    { x, y },
+  );
+
+  await pressButton(page, 'Save 2 trials for Mia');
+  await getButton(page, 'Undo').hover();
+
+  expect(await coveringTexts.jsonValue()).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -44,18 +44,20 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts above the tab bar or a screen's main button, within reach of the thumb. */
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   // The library's own keyboard avoidance works only on iOS.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottomOffset =
-    Math.max(useBottomInset(), keyboardHeight + SPACING.md) + SIZE.tabBar + SPACING.sm;
+  const bottom = Math.max(useBottomInset(), keyboardHeight + SPACING.md) + SIZE.tabBar;
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="themed"
-      position="bottom"
-      bottomOffset={bottomOffset}
-      avoidKeyboard={false}
-    />
+    <View style={[styles.clip, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="themed"
+        position="bottom"
+        bottomOffset={SPACING.md}
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
@@ -91,6 +93,15 @@ function ToastContent({ message, isError = false, action }: ToastOptions): React
 }
 
 const useStyles = createStylesHook(({ colors, effects }) => ({
+  // Unclipped, a toast would slide in across the tab bar and receive taps meant for it.
+  clip: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     alignSelf: 'stretch',
     minHeight: SIZE.button,
@@ -99,9 +110,9 @@ const useStyles = createStylesHook(({ colors, effects }) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.primary,
     backgroundColor: colors.surface,
-    boxShadow: effects.floatingShadow,
+    boxShadow: effects.cardShadow,
   },
   message: { flex: 1, paddingVertical: SPACING.xs },
 }));
