@@ -8,7 +8,9 @@ import {
   parseCalendarDate,
   type CalendarDate,
 } from '@/domain/calendarDate';
+import type { Trial } from '@/domain/records';
 import type { Timestamp } from '@/domain/timestamp';
+import { getReactionTrials } from '@/domain/trials';
 
 import { t } from '.';
 
@@ -18,6 +20,7 @@ const DATE_PATTERNS = {
   weekday: { currentYear: 'EEEE, MMMM d', otherYear: 'MMMM d, yyyy' },
 };
 
+type OptionalText = string | null | undefined | false;
 type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Omits the year if it is the year of `today`. Without `today`, always includes the year. */
@@ -55,7 +58,7 @@ export function formatList(names: readonly string[]): string {
 }
 
 /** Joins the details that are present with a middle dot. */
-export function joinDetails(...details: (string | null | undefined | false)[]): string {
+export function joinDetails(...details: OptionalText[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
@@ -67,4 +70,20 @@ export function formatTimestamp(timestamp: Timestamp, today?: CalendarDate): str
     ? formatRelativeDate(calendarDate, 'short', today)
     : formatDate(calendarDate, 'short');
   return t('common.dateAndTime', { date, time: format(instant, 'p') });
+}
+
+/** Joins the parts that are present into one accessible name. */
+export function joinLabelParts(parts: readonly OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** The `trials` and `reactions` values of a message that confirms the deletion of `trials`. */
+export function formatDeletionCounts(trials: readonly Trial[]): {
+  trials: string;
+  reactions: string;
+} {
+  return {
+    trials: t('common.trialCount', { count: trials.length }),
+    reactions: t('common.reactionCount', { count: getReactionTrials(trials).length }),
+  };
 }

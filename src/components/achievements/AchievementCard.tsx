@@ -14,7 +14,7 @@ import { getCalendarDate } from '@/domain/calendarDate';
 import type { Timestamp } from '@/domain/timestamp';
 import { useColumnCount } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
-import { formatDate } from '@/i18n/formatters';
+import { formatDate, joinLabelParts } from '@/i18n/formatters';
 import { DISABLED_OPACITY, SPACING } from '@/theme/tokens';
 import { BADGE_IMAGES } from '@assets/images';
 
@@ -51,7 +51,7 @@ export function AchievementCard({
     <Card
       accessible
       role="group"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       style={[styles.card, { flexBasis }]}
     >
       <View>

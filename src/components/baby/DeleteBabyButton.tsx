@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { TrashIcon } from '@/components/ui/icons';
 import type { Baby } from '@/domain/records';
-import { getReactionTrials } from '@/domain/trials';
 import { useAppSelector } from '@/hooks/useStore';
+import { formatDeletionCounts } from '@/i18n/formatters';
 import { selectBabyTrials } from '@/store/selectors';
 
 export function DeleteBabyButton({
@@ -18,10 +18,7 @@ export function DeleteBabyButton({
   const { t } = useTranslation();
   const trials = useAppSelector((state) => selectBabyTrials(state, baby.id));
   const hasInstallId = useAppSelector((state) => state.sync.hasInstallId);
-  const message = t('baby.deleteMessage', {
-    trials: t('common.trialCount', { count: trials.length }),
-    reactions: t('common.reactionCount', { count: getReactionTrials(trials).length }),
-  });
+  const message = t('baby.deleteMessage', formatDeletionCounts(trials));
 
   return (
     <ConfirmButton

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import type { Trial } from '@/domain/records';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
-import { formatRelativeDate, joinDetails } from '@/i18n/formatters';
+import { formatRelativeDate, joinDetails, joinLabelParts } from '@/i18n/formatters';
 import { FIXED_SHAPE_MAX_FONT_SCALE, SPACING } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -34,7 +34,7 @@ export function TrialRow({ trial, onPress }: { trial: Trial; onPress: () => void
   return (
     <PressableScale
       role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={onPress}
       style={styles.row}
     >

@@ -7,6 +7,7 @@ import { TrashIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { Column } from '@/components/ui/Stack';
 import type { Meal } from '@/domain/meals';
 import { getReactionTrials } from '@/domain/trials';
+import { formatDeletionCounts } from '@/i18n/formatters';
 
 interface MealSheetFooterProps {
   meal: Meal;
@@ -25,10 +26,7 @@ export function MealSheetFooter({
   const reactionCount = getReactionTrials(meal.trials).length;
 
   if (isConfirming) {
-    const message = t('meal.deleteMessage', {
-      trials: t('common.trialCount', { count: meal.trials.length }),
-      reactions: t('common.reactionCount', { count: reactionCount }),
-    });
+    const message = t('meal.deleteMessage', formatDeletionCounts(meal.trials));
     // Cancel takes the position of "Delete meal", so that a double tap deletes nothing.
     return (
       <Column gap="sm">

@@ -18,6 +18,7 @@ import { getTrialHistory } from '@/domain/trialIndex';
 import { isReactionApplied, type QuickAddValues } from '@/forms/quickAddForm';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
+import { joinLabelParts } from '@/i18n/formatters';
 import { selectFoodStatus, selectTrialIndex } from '@/store/selectors';
 import { SPACING } from '@/theme/tokens';
 
@@ -81,7 +82,7 @@ export function FoodCheckbox({
   return (
     <PressableScale
       role="checkbox"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       aria-checked={isChecked}
       onPress={onToggle}
       style={styles.row}

@@ -18,7 +18,7 @@ import { getFoodName } from '@/domain/atlas';
 import type { ReactionRecord } from '@/domain/reactions';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
-import { formatList, formatRelativeDate, joinDetails } from '@/i18n/formatters';
+import { formatList, formatRelativeDate, joinDetails, joinLabelParts } from '@/i18n/formatters';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
 
@@ -53,7 +53,7 @@ export function ReactionCard({
   return (
     <PressableScale
       role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={() => onPress(trial.foodId)}
       style={styles.item}
     >

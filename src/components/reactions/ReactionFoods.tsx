@@ -3,13 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { FoodCell, MIN_FOOD_CELL_WIDTH } from '@/components/food/FoodCell';
 import { Card } from '@/components/ui/Card';
-import { getFoodStatus } from '@/domain/foodStatus';
 import type { ReactionRecord } from '@/domain/reactions';
-import { getTrialHistory } from '@/domain/trialIndex';
 import { useColumnCount } from '@/hooks/useLayout';
 import { useOpenFood } from '@/hooks/useOpenFood';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectTrialIndex } from '@/store/selectors';
+import { selectFoodStatus } from '@/store/selectors';
 import { SPACING } from '@/theme/tokens';
 
 interface ReactionFoodsProps {
@@ -19,22 +17,27 @@ interface ReactionFoodsProps {
 
 /** A grid of the distinct foods of `records`, including any outside the atlas. */
 export function ReactionFoods({ babyId, records }: ReactionFoodsProps): ReactElement {
-  const openFood = useOpenFood();
-  const columnCount = useColumnCount(MIN_FOOD_CELL_WIDTH);
-  const trialIndex = useAppSelector(selectTrialIndex);
   const foodIds = new Set(records.map(({ trial }) => trial.foodId));
   return (
     <Card style={styles.grid}>
       {Array.from(foodIds, (foodId) => (
-        <FoodCell
-          key={foodId}
-          foodId={foodId}
-          foodStatus={getFoodStatus(getTrialHistory(trialIndex, babyId, foodId))}
-          columnCount={columnCount}
-          onPress={openFood}
-        />
+        <ReactionFoodCell key={foodId} babyId={babyId} foodId={foodId} />
       ))}
     </Card>
+  );
+}
+
+function ReactionFoodCell({ babyId, foodId }: { babyId: string; foodId: string }): ReactElement {
+  const openFood = useOpenFood();
+  const columnCount = useColumnCount(MIN_FOOD_CELL_WIDTH);
+  const foodStatus = useAppSelector((state) => selectFoodStatus(state, babyId, foodId));
+  return (
+    <FoodCell
+      foodId={foodId}
+      foodStatus={foodStatus}
+      columnCount={columnCount}
+      onPress={openFood}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLayoutClass } from '@/hooks/useLayout';
+import { joinLabelParts } from '@/i18n/formatters';
 import type { ColorToken } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
@@ -69,7 +70,7 @@ export function PressableListRow({
   ...rowProps
 }: PressableListRowProps): ReactElement {
   const hasChevron = useLayoutClass() !== 'stacked';
-  const label = [rowProps.title, rowProps.subtitle].filter(Boolean).join(', ');
+  const label = joinLabelParts([rowProps.title, rowProps.subtitle]);
   return (
     <PressableScale
       role={role}
